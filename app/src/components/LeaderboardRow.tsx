@@ -1,0 +1,61 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Avatar } from './Avatar';
+import { LIMITED_TEXT_SCALE, Text } from './Text';
+
+const PODIUM_PLACES = 3;
+
+interface LeaderboardRowProps {
+  /** Null for someone with no result yet. */
+  rank: number | null;
+  name: string;
+  /** The result, already formatted. */
+  value: string;
+  detail?: string;
+  isMe?: boolean;
+  trailing?: ReactNode;
+}
+
+export function LeaderboardRow({
+  rank,
+  name,
+  value,
+  detail,
+  isMe = false,
+  trailing,
+}: LeaderboardRowProps): ReactNode {
+  const { t } = useTranslation();
+  const isOnPodium = rank !== null && rank <= PODIUM_PLACES;
+  return (
+    <View
+      className={clsx(
+        'min-h-16 flex-row items-center gap-2 rounded-3xl px-3 py-2',
+        isMe ? 'bg-accent-soft' : 'bg-surface',
+      )}
+    >
+      <View accessible className="flex-1 flex-row items-center gap-2.5 pr-1">
+        <Text
+          variant="strong"
+          tone={isOnPodium ? 'accent' : 'muted'}
+          maxFontSizeMultiplier={LIMITED_TEXT_SCALE}
+          className="min-w-6 text-center font-bold tabular-nums"
+        >
+          {rank ?? '–'}
+        </Text>
+        <Avatar name={name} size={36} />
+        <View className="flex-1">
+          <Text numberOfLines={2} className="font-medium">
+            {isMe ? t('nameOfMine', { name }) : name}
+          </Text>
+          {detail !== undefined && <Text variant="detail">{detail}</Text>}
+        </View>
+        <Text variant="strong" maxFontSizeMultiplier={LIMITED_TEXT_SCALE} className="tabular-nums">
+          {value}
+        </Text>
+      </View>
+      {trailing}
+    </View>
+  );
+}

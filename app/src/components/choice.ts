@@ -1,0 +1,7 @@
+/** The props of a control that picks one of a few options. */
+export interface ChoiceProps<Value extends string> {
+  label: string;
+  options: { value: Value; label: string }[];
+  value: Value;
+  onChange(value: Value): void;
+}

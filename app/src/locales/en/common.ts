@@ -1,0 +1,37 @@
+export const common = {
+  appName: 'Wayfellow',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  discard: 'Discard',
+  done: 'Done',
+  loading: 'Loading…',
+  rename: 'Rename',
+  retry: 'Retry',
+  save: 'Save',
+  seeAll: 'See all',
+  nameOfMine: '{{name}} (you)',
+  unsaved: {
+    title: 'Discard your changes?',
+    message: 'What you typed has not been saved.',
+    keepEditing: 'Keep editing',
+  },
+  offline: {
+    title: 'You’re offline',
+    nothingSaved: 'This will load as soon as you’re connected again.',
+    stale: 'What you see may be out of date.',
+  },
+  failure: {
+    title: 'That didn’t load',
+    unreachable: 'Can’t reach Wayfellow. Check your connection and try again.',
+    timeout: 'That took too long. Check your connection and try again.',
+    server: 'Wayfellow is having trouble. Try again in a moment.',
+    unauthorised: 'You’ve been signed out. Sign in again from Home.',
+    unexpected: 'That didn’t work. Check that your phone has free space, then try again.',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your sessions are safe, and a recording carries on.',
+  },
+} as const;
