@@ -34,6 +34,10 @@ export function isUsableFix(fix: Fix): boolean {
   return Number.isFinite(fix.t) && isOnEarth(fix) && (fix.accuracyM ?? 0) <= WORST_ACCURACY_M;
 }
 
+export function usableInTimeOrder(fixes: readonly Fix[]): Fix[] {
+  return fixes.filter(isUsableFix).sort((a, b) => a.t - b.t);
+}
+
 /** A fix as it will be uploaded. It sheds an impossible altitude, which the server would refuse. */
 export function roundFix({ t, lat, lng, altM, accuracyM }: Fix): Fix {
   return {

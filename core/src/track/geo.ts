@@ -1,4 +1,4 @@
-import type { LatLng } from './fix';
+import type { Fix, LatLng } from './fix';
 
 const EARTH_RADIUS_M = 6_371_008.8;
 const RADIANS_PER_DEGREE = Math.PI / 180;
@@ -16,6 +16,15 @@ export function metresBetween(from: LatLng, to: LatLng): number {
   const sinLng = Math.sin(((to.lng - from.lng) * RADIANS_PER_DEGREE) / 2);
   const haversine = sinLat * sinLat + cosLat(from) * cosLat(to) * sinLng * sinLng;
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+export function secondsBetween(from: { t: number }, to: { t: number }): number {
+  return (to.t - from.t) / 1000;
+}
+
+/** In metres a second, along a straight line. */
+export function speedBetween(from: Fix, to: Fix): number {
+  return metresBetween(from, to) / secondsBetween(from, to);
 }
 
 /** Where a point lies on a flat map centred on the origin, also across the antimeridian. */

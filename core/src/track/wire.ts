@@ -1,6 +1,12 @@
 import codec from '@mapbox/polyline';
 import { MAX_SESSION_MS } from '../limits';
-import { COORDINATE_DECIMALS, isOnEarth, isPossibleAltitude, isUsableFix, roundFix } from './fix';
+import {
+  COORDINATE_DECIMALS,
+  isOnEarth,
+  isPossibleAltitude,
+  roundFix,
+  usableInTimeOrder,
+} from './fix';
 import type { Fix, LatLng, Segment } from './fix';
 
 /** A segment as it is uploaded: one offset from the start, and one altitude, for each point. */
@@ -41,7 +47,7 @@ export function decodeLine(polyline: string): LatLng[] {
 export function encodeSegments(segments: readonly Segment[], startedAtMs: number): WireSegment[] {
   const offsetOf = (fix: Fix): number => Math.round(fix.t - startedAtMs);
   return segments
-    .map((segment) => segment.filter(isUsableFix).map(roundFix))
+    .map((segment) => usableInTimeOrder(segment).map(roundFix))
     .map((fixes) => fixes.filter((fix) => isPossibleOffset(offsetOf(fix))))
     .filter((fixes) => fixes.length > 0)
     .map((fixes) => ({
