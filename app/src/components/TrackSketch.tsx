@@ -1,0 +1,63 @@
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import Navigation from 'lucide-react-native/icons/navigation';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { TrackMapProps } from '@/device/views';
+import { boundsOf, fitViewport, toPixel } from '@/lib/projection';
+import { useSize } from '@/lib/useSize';
+import { IconDisc } from './IconDisc';
+import { MapMark } from './map/MapMark';
+import { GUIDE_COLOR, GUIDE_WIDTH, RouteLine, TRACK_WIDTH } from './map/RouteLine';
+import { ScaleGrid } from './map/ScaleGrid';
+import { useTrackLabel } from './map/useTrackLabel';
+import { Text } from './Text';
+import { useToneColor } from './tone';
+
+const PADDING = 32;
+
+/** A route drawn to scale on a blank ground, for when there are no map tiles to draw it on. */
+export function TrackSketch(props: TrackMapProps): ReactNode {
+  const { lines, guide = [], isLive = false } = props;
+  const label = useTrackLabel(props);
+  const accent = useToneColor('accent');
+  const [size, onLayout] = useSize();
+
+  const points = lines.flat();
+  const [start] = points;
+  const end = points.at(-1);
+  const bounds = boundsOf(points.concat(guide.flat()));
+  const viewport = bounds && size && fitViewport(bounds, size, PADDING);
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      className="flex-1 bg-surface"
+      onLayout={onLayout}
+    >
+      {!bounds && <NoRoute isLive={isLive} />}
+      {viewport && (
+        <ScaleGrid viewport={viewport}>
+          <RouteLine viewport={viewport} lines={guide} color={GUIDE_COLOR} width={GUIDE_WIDTH} />
+          <RouteLine viewport={viewport} lines={lines} color={accent} width={TRACK_WIDTH} />
+          {start && <MapMark kind="start" at={toPixel(viewport, start)} />}
+          {end && <MapMark kind={isLive ? 'position' : 'finish'} at={toPixel(viewport, end)} />}
+        </ScaleGrid>
+      )}
+    </View>
+  );
+}
+
+function NoRoute({ isLive }: { isLive: boolean }): ReactNode {
+  const { t } = useTranslation('map');
+  return (
+    <View className="flex-1 items-center justify-center gap-3 p-4">
+      <IconDisc icon={isLive ? Navigation : MapPinOff} tone={isLive ? 'accent' : 'muted'} />
+      <Text variant="detail" className="text-center">
+        {isLive ? t('waiting') : t('empty')}
+      </Text>
+    </View>
+  );
+}
