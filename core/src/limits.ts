@@ -10,5 +10,7 @@ export const MIN_SESSION_SECONDS = 60;
 export const MIN_SESSION_M = 50;
 export const MAX_SESSION_MS = 12 * 3_600_000;
 
+export const MAX_ROUTE_POINTS = 50_000;
+
 /** Room for the longest session at one fix a second. */
 export const MAX_BODY_BYTES = 2 * 1024 * 1024;

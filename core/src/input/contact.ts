@@ -27,8 +27,11 @@ export function parseContact(typed: string, region?: string | null): Contact | n
 }
 
 function parseEmail(text: string): Contact | null {
-  const contact = text.toLowerCase();
-  const isValid = contact.length <= MAX_EMAIL_LENGTH && z.regexes.email.test(contact);
+  // A phone's keyboard adds a space after a suggestion or a full stop.
+  const contact = text.toLowerCase().replace(/ *([@.]) */g, '$1');
+  // Zod's pattern knows only ASCII, but an address may have any script's letters.
+  const shape = contact.replace(/[\p{L}\p{M}]/gu, 'a');
+  const isValid = contact.length <= MAX_EMAIL_LENGTH && z.regexes.email.test(shape);
   return isValid ? { type: 'email', contact } : null;
 }
 

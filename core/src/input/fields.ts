@@ -4,6 +4,7 @@ import { lineOfText } from './text';
 
 export const MAX_DISPLAY_NAME_LENGTH = 30;
 export const MAX_SESSION_TITLE_LENGTH = 80;
+export const MAX_ROUTE_NAME_LENGTH = 40;
 
 const MIN_DISPLAY_NAME_LENGTH = 2;
 const MIN_WEIGHT_KG = 20;
@@ -35,6 +36,8 @@ export const stepGoalSchema = z
   .int(`Enter a step goal from ${MIN_STEP_GOAL} to ${MAX_STEP_GOAL.toLocaleString('en')}.`)
   .min(MIN_STEP_GOAL)
   .max(MAX_STEP_GOAL);
+
+export const routeNameSchema = lineOfText('Name', 1, MAX_ROUTE_NAME_LENGTH);
 
 /** A blank title is no title. */
 export const sessionTitleSchema = lineOfText('Title', 0, MAX_SESSION_TITLE_LENGTH)

@@ -7,6 +7,9 @@ const CONTROLS_AND_LONE_SURROGATES = /(?!\n)[\p{Cc}\p{Cs}]/gu;
 // stay, since emoji, Persian and Indic scripts need them.
 const LAYOUT_MARKS = /[\u200b\u2060\ufeff\u202a-\u202e\u2066-\u2069]/g;
 
+/** Text this far over its limit is refused untidied: normalising stacked accents is quadratic. */
+const UNTIDY_ALLOWANCE = 2000;
+
 /** One line of a user's own words. The label opens the message, as in "Name can’t be empty." */
 export function lineOfText(label: string, min: number, max: number): z.ZodString {
   return boundedText(label, min, max, (typed) => tidyText(typed).replace(/\s+/g, ' '));
@@ -25,11 +28,13 @@ function boundedText(
   tidy: (typed: string) => string,
 ): z.ZodString {
   const tooShort = min > 1 ? `needs at least ${min} characters` : 'can’t be empty';
+  const tooLong = `${label} can have at most ${max} characters.`;
   return z
     .string(`${label} must be text.`)
+    .max(max + UNTIDY_ALLOWANCE, { error: tooLong, abort: true })
     .overwrite(tidy)
     .min(min, `${label} ${tooShort}.`)
-    .max(max, `${label} can have at most ${max} characters.`);
+    .max(max, tooLong);
 }
 
 function tidyText(typed: string): string {

@@ -18,6 +18,10 @@ export function metresBetween(from: LatLng, to: LatLng): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
+export function lineLengthM(points: readonly LatLng[]): number {
+  return points.reduce((sum, to, index) => sum + metresBetween(points[index - 1] ?? to, to), 0);
+}
+
 export function secondsBetween(from: { t: number }, to: { t: number }): number {
   return (to.t - from.t) / 1000;
 }
