@@ -1,0 +1,31 @@
+import type { Device } from '@/device/device';
+import { openAccountBase } from './account-base';
+import type { AccountBase } from './account-base';
+import { createProfile } from './profile.service';
+import type { Profile, User } from './profile.service';
+import { createRecorder } from './recorder/recorder.service';
+import type { Recorder } from './recorder/recorder.service';
+import { createSessions } from './sessions.service';
+import type { Sessions } from './sessions.service';
+
+/** A signed-in mover's services. */
+export interface Account extends AccountBase {
+  profile: Profile;
+  sessions: Sessions;
+  recorder: Recorder;
+}
+
+/** A sign-in passes the user that the server answered with. A relaunch has theirs in SQLite. */
+export function openAccount(device: Device, id: string, user?: User): Account {
+  const base = openAccountBase(device, id);
+  const profile = createProfile(base, user);
+  const sessions = createSessions(base);
+  const recorder = createRecorder(base, profile, sessions);
+
+  return {
+    ...base,
+    profile,
+    sessions,
+    recorder,
+  };
+}

@@ -1,0 +1,130 @@
+import { roundFix, usableInTimeOrder } from '@wayfellow/core';
+import type { ActivityType, Fix, Segment } from '@wayfellow/core';
+import type { AccountDatabase } from '@/database/account-database';
+import { documentNamed } from '@/database/documents.table';
+import { deleteFixes, insertFixes, selectFixes } from '@/database/track-points.table';
+import { logFault } from '@/lib/log-fault';
+import { stretchAt } from './timeline';
+import type { Timeline } from './timeline';
+
+const RECORDING = 'recording';
+
+// About one fix a second, with room for a receiver whose seconds aren't exact.
+const SHORTEST_GAP_MS = 900;
+// Keeps each try at a full disk short, however many fixes are waiting.
+const FIXES_PER_WRITE = 100;
+
+/** What is fixed at the moment of Start. */
+export interface DraftSetup {
+  id: string;
+  type: ActivityType;
+  routeId: string | null;
+  weightKg: number | null;
+  localDate: string;
+  /** Android's notification, kept so that a relaunch can revive the location task. */
+  notice: { title: string; body: string };
+}
+
+interface StoredDraft {
+  setup: DraftSetup;
+  timeline: Timeline;
+}
+
+/**
+ * An unsaved recording. Each change goes straight to SQLite. What a full disk refuses stays in
+ * memory and goes with the next write.
+ */
+export class Draft {
+  isStorageFull = false;
+  private unwrittenFixes: Fix[] = [];
+  private writtenTimeline: Timeline;
+
+  static begin(database: AccountDatabase, setup: DraftSetup, timeline: Timeline): Draft {
+    documentNamed<StoredDraft>(database, RECORDING).write({ setup, timeline });
+    return new Draft(database, setup, timeline, []);
+  }
+
+  static recover(database: AccountDatabase): Draft | null {
+    const stored = documentNamed<StoredDraft>(database, RECORDING).read();
+    if (!stored) return null;
+    const { setup, timeline } = stored;
+    return new Draft(database, setup, timeline, selectFixes(database, setup.id));
+  }
+
+  private constructor(
+    private readonly database: AccountDatabase,
+    readonly setup: DraftSetup,
+    public timeline: Timeline,
+    /** In time order, and rounded as they will be uploaded. */
+    readonly fixes: Fix[],
+  ) {
+    this.writtenTimeline = timeline;
+  }
+
+  get lastFixAt(): number {
+    return this.fixes.at(-1)?.t ?? this.timeline.startedAt;
+  }
+
+  addFixes(batch: Fix[]): void {
+    for (const fix of usableInTimeOrder(batch).map(roundFix)) {
+      if (stretchAt(this.timeline, fix.t) >= 0) this.insert(fix);
+    }
+    this.write();
+  }
+
+  setTimeline(timeline: Timeline): void {
+    this.timeline = timeline;
+    this.write();
+  }
+
+  segments(): Segment[] {
+    const segments = this.timeline.stretches.map((): Segment => []);
+    for (const fix of this.fixes) segments[stretchAt(this.timeline, fix.t)]?.push(fix);
+    return segments.filter((segment) => segment.length > 0);
+  }
+
+  /** Removes it from SQLite, in one transaction with whatever takes its place. */
+  erase(storeReplacement?: () => void): void {
+    this.database.write(RECORDING, () => {
+      // First, so that a nearly full disk can reuse their room.
+      deleteFixes(this.database, this.setup.id);
+      documentNamed(this.database, RECORDING).remove();
+      storeReplacement?.();
+    });
+  }
+
+  private insert(fix: Fix): void {
+    const index = this.fixes.findLastIndex(({ t }) => t <= fix.t) + 1;
+    const neighbours = [this.fixes[index - 1], this.fixes[index]];
+    if (neighbours.some((other) => other && Math.abs(other.t - fix.t) < SHORTEST_GAP_MS)) return;
+    this.fixes.splice(index, 0, fix);
+    this.unwrittenFixes.push(fix);
+  }
+
+  private write(): void {
+    try {
+      this.writeTimeline();
+      this.writeFixes();
+      this.isStorageFull = false;
+    } catch (error) {
+      if (!this.isStorageFull) logFault(error);
+      this.isStorageFull = true;
+    }
+  }
+
+  private writeTimeline(): void {
+    const { database, setup, timeline } = this;
+    if (timeline === this.writtenTimeline) return;
+    documentNamed<StoredDraft>(database, RECORDING).write({ setup, timeline });
+    this.writtenTimeline = timeline;
+  }
+
+  private writeFixes(): void {
+    const { database, setup, unwrittenFixes } = this;
+    while (unwrittenFixes.length > 0) {
+      const oldest = unwrittenFixes.slice(0, FIXES_PER_WRITE);
+      database.write(RECORDING, () => insertFixes(database, setup.id, oldest));
+      unwrittenFixes.splice(0, oldest.length);
+    }
+  }
+}

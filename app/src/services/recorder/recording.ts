@@ -1,0 +1,33 @@
+import type { ActivityType, Fix, LatLng } from '@wayfellow/core';
+
+export type GpsSignal = 'searching' | 'weak' | 'good';
+
+/** Where a recording has got to. Instants are epoch milliseconds. */
+export interface RecordingProgress {
+  id: string;
+  type: ActivityType;
+  routeId: string | null;
+  weightKg: number | null;
+  state: 'recording' | 'paused' | 'finished';
+  startedAt: number;
+  endedAt: number | null;
+  unpausedSeconds: number;
+  distanceM: number;
+  movingSeconds: number;
+  elevGainM: number;
+  calories: number;
+  /** The speed just now, or null while paused or without a signal. */
+  speedMps: number | null;
+  lastFix: Fix | null;
+  signal: GpsSignal;
+  canSave: boolean;
+  /** It was ended by the 12-hour stop, not by the user. */
+  reachedTimeLimit: boolean;
+  /** The newest part is held in memory until there is room for it. */
+  isStorageFull: boolean;
+}
+
+export interface Recording extends RecordingProgress {
+  /** The thinned history, whose lines keep their identity between redraws, then a short tail. */
+  lines: LatLng[][];
+}
