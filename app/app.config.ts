@@ -1,0 +1,81 @@
+import type { ExpoConfig } from 'expo/config';
+
+const { API_URL, GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY } = process.env;
+
+const APP_ID = 'app.wayfellow';
+
+const config: ExpoConfig = {
+  name: 'Wayfellow',
+  slug: 'wayfellow',
+  scheme: 'wayfellow',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './src/assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    // For cues spoken on a locked phone. The location plugin adds its own mode.
+    infoPlist: { UIBackgroundModes: ['audio'] },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: './src/assets/adaptive-icon.png', backgroundColor: '#0A6FDB' },
+    // A backup would restore the location task's registration without its recording.
+    allowBackup: false,
+    permissions: [
+      'android.permission.POST_NOTIFICATIONS',
+      // Fixes are delivered as persisted jobs, and the first one crashes the app without this.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+    ],
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Wayfellow uses your location to record your route and distance, and to find groups near you.',
+        locationAlwaysAndWhenInUsePermission:
+          'Wayfellow keeps recording your route while the screen is off, until you tap Finish.',
+        locationAlwaysPermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './src/assets/splash.png',
+        imageWidth: 160,
+        backgroundColor: '#F5F5F5',
+        dark: { backgroundColor: '#060607' },
+      },
+    ],
+    [
+      'react-native-maps',
+      {
+        androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY,
+        iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY,
+      },
+    ],
+    // react-native-health-connect doesn't build for anything older.
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+  ],
+  extra: {
+    apiUrl: API_URL?.replace(/\/+$/, ''),
+    hasMapsKey: { ios: Boolean(GOOGLE_MAPS_IOS_KEY), android: Boolean(GOOGLE_MAPS_ANDROID_KEY) },
+  },
+};
+
+export default config;
