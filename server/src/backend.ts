@@ -1,0 +1,25 @@
+import type { Logger } from 'pino';
+import type { Settings } from './config/settings.config';
+import type { Database } from './lib/database';
+import type { MailSender } from './senders/mail.sender';
+import type { SmsSender } from './senders/sms.sender';
+
+export interface Clock {
+  /** Epoch milliseconds. */
+  now(): number;
+}
+
+/** What an entry point hands in. */
+export interface ServerParts {
+  settings: Settings;
+  clock: Clock;
+  log: Logger;
+  mail: MailSender;
+  /** Without one, people sign in by email only. */
+  sms: SmsSender | null;
+}
+
+/** What services work with. */
+export interface Backend extends ServerParts {
+  db: Database;
+}

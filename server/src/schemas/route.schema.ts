@@ -1,0 +1,19 @@
+import { z } from '@hono/zod-openapi';
+import { routeNameSchema } from '@wayfellow/core';
+
+export const routeSchema = z
+  .object({
+    id: z.string(),
+    name: z.string(),
+    polyline: z.string(),
+    distanceM: z.number(),
+    createdAt: z.iso.datetime(),
+  })
+  .openapi('Route');
+
+export const routeEditSchema = z.object({ name: routeNameSchema });
+
+export const routeUploadSchema = routeEditSchema.extend({ polyline: z.string() });
+
+export type Route = z.infer<typeof routeSchema>;
+export type RouteUpload = z.infer<typeof routeUploadSchema>;

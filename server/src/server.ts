@@ -1,0 +1,50 @@
+import type { AddressInfo } from 'node:net';
+import { promisify } from 'node:util';
+import { serve, type ServerType } from '@hono/node-server';
+import type { Hono, MiddlewareHandler } from 'hono';
+import { createApp } from './app';
+import type { Backend, ServerParts } from './backend';
+import type { Settings } from './config/settings.config';
+import { scheduleJobs } from './jobs';
+import { connectDatabase } from './lib/database';
+import { migrate } from './migrate';
+
+export interface RunningServer {
+  port: number;
+  backend: Backend;
+  /** Lets requests and jobs that are under way finish first. */
+  close(): Promise<void>;
+}
+
+/** Migrates the database and starts to serve. The extra middleware runs before all of ours. */
+export async function launchServer(
+  parts: ServerParts,
+  extraMiddleware: MiddlewareHandler[] = [],
+): Promise<RunningServer> {
+  const { settings, log } = parts;
+  await migrate(settings.DATABASE_URL);
+
+  const backend: Backend = { ...parts, db: connectDatabase(settings.DATABASE_URL) };
+  const { http, port } = await listen(createApp(backend, extraMiddleware).fetch, settings);
+  const stopJobs = scheduleJobs(backend);
+  log.info({ port }, 'Listening');
+
+  async function close(): Promise<void> {
+    await Promise.all([promisify(http.close.bind(http))(), stopJobs()]);
+    await backend.db.pool.end();
+    log.info('Stopped');
+  }
+
+  return { port, backend, close };
+}
+
+function listen(
+  fetch: Hono['fetch'],
+  settings: Settings,
+): Promise<{ http: ServerType; port: number }> {
+  return new Promise((resolve, reject) => {
+    const options = { fetch, port: settings.PORT, hostname: settings.HOST };
+    const http = serve(options, ({ port }: AddressInfo) => resolve({ http, port }));
+    http.once('error', reject);
+  });
+}
