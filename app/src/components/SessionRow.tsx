@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import type { SavedSession } from '@/database/sessions.table';
-import { useAttempt } from '@/lib/useAttempt';
 import { useFormat } from '@/lib/useFormat';
 import { useSessionName } from '@/lib/useSessionName';
 import { useAccount } from '@/stores/account.store';
@@ -19,7 +18,6 @@ export function SessionRow({ session }: { session: SavedSession }): ReactNode {
   const { t } = useTranslation('activity');
   const navigation = useNavigation();
   const { sessions } = useAccount();
-  const attempt = useAttempt();
   const format = useFormat();
 
   const name = useSessionName(session);
@@ -66,7 +64,7 @@ export function SessionRow({ session }: { session: SavedSession }): ReactNode {
       </Pressable>
       {session.syncState !== 'synced' && (
         <View className="px-3 pb-3">
-          <SyncBadge item={session} onRetry={() => attempt(() => sessions.retrySync(session.id))} />
+          <SyncBadge item={session} onRetry={() => sessions.retrySync(session.id)} />
         </View>
       )}
     </View>

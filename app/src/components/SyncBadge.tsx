@@ -3,6 +3,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SyncState } from '@/database/outbox.table';
+import { useAttempt } from '@/lib/useAttempt';
 import { Notice } from './Notice';
 import { Tag } from './Tag';
 
@@ -14,6 +15,7 @@ interface SyncBadgeProps {
 /** Says that the server doesn't have an item yet, or why it refused it. A synced item has none. */
 export function SyncBadge({ item, onRetry }: SyncBadgeProps): ReactNode {
   const { t } = useTranslation(['activity', 'common']);
+  const attempt = useAttempt();
 
   if (item.syncState === 'synced') return null;
   if (item.syncState !== 'failed') {
@@ -25,7 +27,7 @@ export function SyncBadge({ item, onRetry }: SyncBadgeProps): ReactNode {
       icon={CloudAlert}
       title={t('sync.failed')}
       message={item.syncError ?? ''}
-      action={{ label: t('common:retry'), onPress: onRetry }}
+      action={{ label: t('common:retry'), onPress: () => attempt(onRetry) }}
     />
   );
 }

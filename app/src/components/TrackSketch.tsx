@@ -18,12 +18,13 @@ const PADDING = 32;
 
 /** A route drawn to scale on a blank ground, for when there are no map tiles to draw it on. */
 export function TrackSketch(props: TrackMapProps): ReactNode {
-  const { lines, guide = [], isLive = false } = props;
+  const { lines, tail = [], guide = [], isLive = false } = props;
   const label = useTrackLabel(props);
   const accent = useToneColor('accent');
   const [size, onLayout] = useSize();
 
-  const points = lines.flat();
+  const track = [...lines, ...tail];
+  const points = track.flat();
   const [start] = points;
   const end = points.at(-1);
   const bounds = boundsOf(points.concat(guide.flat()));
@@ -41,7 +42,7 @@ export function TrackSketch(props: TrackMapProps): ReactNode {
       {viewport && (
         <ScaleGrid viewport={viewport}>
           <RouteLine viewport={viewport} lines={guide} color={GUIDE_COLOR} width={GUIDE_WIDTH} />
-          <RouteLine viewport={viewport} lines={lines} color={accent} width={TRACK_WIDTH} />
+          <RouteLine viewport={viewport} lines={track} color={accent} width={TRACK_WIDTH} />
           {start && <MapMark kind="start" at={toPixel(viewport, start)} />}
           {end && <MapMark kind={isLive ? 'position' : 'finish'} at={toPixel(viewport, end)} />}
         </ScaleGrid>

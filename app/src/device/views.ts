@@ -4,6 +4,8 @@ import type { ComponentType } from 'react';
 export interface TrackMapProps {
   /** One line for each segment, already thinned for drawing. */
   lines: LatLng[][];
+  /** The newest part of a live track. Kept apart from `lines`, it is all that each fix redraws. */
+  tail?: LatLng[][];
   /** A saved route, drawn in grey under the lines. */
   guide?: LatLng[][];
   /** A live map marks the last point and keeps it in view. Any other fits all its lines. */

@@ -13,12 +13,13 @@ const LIVE_SPAN_M = 500;
 
 /** It zooms with a pinch, and leaves a drag to the page that it sits in. */
 export function GoogleTrackMap(props: TrackMapProps): ReactNode {
-  const { lines, guide = [], isLive } = props;
+  const { lines, tail = [], guide = [], isLive } = props;
   const label = useTrackLabel(props);
   const isOnline = useIsOnline();
 
-  const position = isLive ? lines.findLast((line) => line.length > 0)?.at(-1) : undefined;
-  const bounds = boundsOf(position ? [position] : [...lines, ...guide].flat());
+  const track = [...lines, ...tail];
+  const position = isLive ? track.at(-1)?.at(-1) : undefined;
+  const bounds = boundsOf(position ? [position] : [...track, ...guide].flat());
   if (!isOnline || !bounds) return <TrackSketch {...props} />;
 
   return (

@@ -24,7 +24,6 @@ export const activity = {
     distance: 'Distance',
     duration: 'Duration',
     movingTime: 'Moving time',
-    elapsedTime: 'Elapsed',
     current: { pace: 'Current pace', speed: 'Current speed' },
     average: { pace: 'Average pace', speed: 'Average speed' },
     calories: 'Calories (estimate)',

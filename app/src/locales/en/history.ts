@@ -1,0 +1,56 @@
+export const history = {
+  title: 'History',
+  filter: { label: 'Activity type', all: 'All', run: 'Runs', walk: 'Walks', ride: 'Rides' },
+  offline: 'New sessions sync when you’re connected again.',
+  empty: {
+    all: 'Your history starts here',
+    run: 'No runs yet',
+    walk: 'No walks yet',
+    ride: 'No rides yet',
+    message: 'Each session that you save is kept here, with its route, splits and weekly totals.',
+    action: 'Record a session',
+  },
+  week: {
+    current: 'This week',
+    range: '{{from}} – {{to}}',
+    sessions_zero: 'No sessions',
+    sessions_one: '{{count}} session · {{duration}}',
+    sessions_other: '{{count}} sessions · {{duration}}',
+    earlier: 'Earlier week',
+    later: 'Later week',
+    chart: 'Distance in each of the last {{weeks}} weeks. The longest was {{longest}}.',
+  },
+  total: { title: 'All time', sessions: 'Sessions', distance: 'Distance', time: 'Time' },
+  detail: {
+    title: 'Session',
+    rename: { title: 'Rename session', field: 'Title', hint: 'Leave it empty for no title.' },
+    delete: {
+      title: 'Delete this session?',
+      message:
+        'It will be removed from your history and totals, on every phone. This can’t be undone.',
+      confirm: 'Delete session',
+      done: 'Session deleted',
+    },
+    gone: 'This session was deleted',
+    notDownloaded: {
+      title: 'The full route isn’t on this phone yet',
+      offline: 'Its splits and charts will download when you’re connected again.',
+    },
+  },
+  splits: {
+    title: { metric: 'Kilometre splits', imperial: 'Mile splits' },
+    whole: { metric: 'Kilometre {{number}}', imperial: 'Mile {{number}}' },
+    rest: 'Last {{distance}}',
+    fastest: '{{split}}, the fastest',
+    showAll: 'Show all {{total}}',
+  },
+  chart: {
+    pace: 'Pace',
+    speed: 'Speed',
+    elevation: 'Elevation',
+    average: 'Average {{value}}',
+    climb: 'Climb {{value}}',
+    at: '{{value}} at {{distance}}',
+    spoken: '{{title}} along the route, between {{low}} and {{high}}',
+  },
+} as const;

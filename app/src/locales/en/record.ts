@@ -1,0 +1,85 @@
+export const record = {
+  picker: {
+    title: 'Start a session',
+    activity: 'Activity',
+    about: {
+      run: 'Pace and splits, road or trail',
+      walk: 'From a stroll to a day’s hike',
+      ride: 'Speed and every climb',
+    },
+    start: { run: 'Start run', walk: 'Start walk', ride: 'Start ride' },
+    offline: 'Recording works without a connection. The session syncs when you’re back online.',
+    failed: {
+      title: 'Recording couldn’t start',
+      message: 'Check that location is on and that your phone has free space, then try again.',
+    },
+  },
+  access: {
+    openSettings: 'Open Settings',
+    checkAgain: 'Check again',
+    unasked:
+      'When you start, your phone will ask to share its location. Wayfellow needs it to draw your route and measure your distance.',
+    denied: {
+      title: 'Location access is off',
+      message:
+        'Wayfellow needs your location to draw your route and measure your distance. Allow it in Settings, then come back.',
+    },
+    approximate: {
+      title: 'Precise location is off',
+      message:
+        'An approximate location can be several streets out, which is too rough to measure a route. Turn on precise location for Wayfellow in Settings.',
+    },
+    switchedOff: {
+      title: 'Location is switched off',
+      message:
+        'No app on this phone can use GPS right now. Switch location on in your phone’s settings, then come back.',
+    },
+    whileInUse: {
+      title: 'Recording pauses when the screen is off',
+      message: 'To be sure of the whole route, allow location all the time, or keep the screen on.',
+    },
+  },
+  background: {
+    title: 'Keep recording in your pocket',
+    message:
+      'Wayfellow uses your location in the background to record your route while the screen is off or another app is open. It does so only between Start and Finish.',
+    howTo: 'When your phone asks, choose to allow location always, or all the time.',
+    allow: 'Allow background location',
+    notNow: 'Not now',
+  },
+  notification: {
+    title: { run: 'Recording your run', walk: 'Recording your walk', ride: 'Recording your ride' },
+    body: 'Open Wayfellow to pause or finish.',
+  },
+  live: {
+    recording: 'Recording',
+    paused: 'Paused',
+    pause: 'Pause',
+    resume: 'Resume',
+    finish: 'Finish',
+    hold: 'Press and hold',
+    signal: { searching: 'Finding GPS', weak: 'Weak GPS', good: 'Good GPS' },
+    storageFull: {
+      title: 'Your phone is out of space',
+      message: 'New points can’t be stored. Free some space now to keep the whole session.',
+    },
+  },
+  summary: {
+    title: 'Summary',
+    titleField: 'Title',
+    saved: 'Session saved',
+    timeLimit: {
+      title: 'Stopped after {{hours}} hours',
+      message: 'That is the longest that a session can be. Everything up to then is here.',
+    },
+    tooShort: {
+      title: 'Too short to save',
+      message: 'A session needs at least {{seconds}} seconds and {{distance}}.',
+    },
+    discard: {
+      title: 'Discard this session?',
+      message: 'Its route and figures will be gone for good.',
+      confirm: 'Discard session',
+    },
+  },
+} as const;

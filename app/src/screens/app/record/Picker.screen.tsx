@@ -1,0 +1,69 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Play from 'lucide-react-native/icons/play';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { OfflineNotice } from '@/components/OfflineNotice';
+import { ScrollPage } from '@/layouts/ScrollPage';
+import type { ScreenProps } from '@/navigation/screens';
+import { useRecordingState } from '@/stores/recorder.store';
+import { useRecentSessions } from '@/stores/sessions.store';
+import { ActivityChoice } from './components/ActivityChoice';
+import { BackgroundExplanation } from './components/BackgroundExplanation';
+import { LocationBlocked } from './components/LocationBlocked';
+import { isBlocked } from './hooks/useLocationAccess';
+import { useSettingsAction } from './hooks/useSettingsAction';
+import { useStartRecording } from './hooks/useStartRecording';
+
+export function PickerScreen({ navigation, route }: ScreenProps<'Picker'>): ReactNode {
+  const { t } = useTranslation('record');
+  const [latest] = useRecentSessions(1);
+  const [type, setType] = useState(route.params?.type ?? latest?.type ?? 'run');
+  const { access, stage, isBusy, checkAccess, start, answerBackground } = useStartRecording(type);
+  const settings = useSettingsAction();
+  const hasRecording = useRecordingState() !== null;
+
+  // There is one recording at a time, whether it began just now or before this screen opened.
+  useEffect(() => {
+    if (hasRecording && !isBusy) navigation.replace('Record');
+  }, [hasRecording, isBusy, navigation]);
+
+  if (isBlocked(access)) return <LocationBlocked access={access} onCheckAgain={checkAccess} />;
+  if (stage === 'explainingBackground') {
+    return <BackgroundExplanation isBusy={isBusy} onAnswer={answerBackground} />;
+  }
+
+  return (
+    <ScrollPage
+      footer={
+        <Button
+          size="lg"
+          icon={Play}
+          label={t(`picker.start.${type}`)}
+          isBusy={isBusy}
+          onPress={start}
+        />
+      }
+    >
+      {stage === 'failed' && (
+        <Notice
+          tone="danger"
+          title={t('picker.failed.title')}
+          message={t('picker.failed.message')}
+        />
+      )}
+      <ActivityChoice value={type} onChange={setType} />
+      {access === 'unasked' && <Notice icon={MapPin} message={t('access.unasked')} />}
+      {access === 'whileInUse' && (
+        <Notice
+          tone="warning"
+          title={t('access.whileInUse.title')}
+          message={t('access.whileInUse.message')}
+          action={settings}
+        />
+      )}
+      <OfflineNotice message={t('picker.offline')} />
+    </ScrollPage>
+  );
+}
