@@ -31,6 +31,8 @@
       --accent-foreground: #ffffff;
       --danger: #d12d31;
       --danger-foreground: #ffffff;
+      --success: #17c964;
+      --warning: #f5a524;
       --color-accent-ink: #075cb8;
       --color-danger-ink: #b42024;
       --color-success-ink: #0a7038;
@@ -50,6 +52,8 @@
       --accent-foreground: #ffffff;
       --danger: #d12d31;
       --danger-foreground: #ffffff;
+      --success: #17c964;
+      --warning: #f7b750;
       --color-accent-ink: #4aa5ff;
       --color-danger-ink: #ff7678;
       --color-success-ink: #17c964;
