@@ -34,7 +34,7 @@ function RenameForm<Value>({
 }: RenameSheetProps<Value>): ReactNode {
   const { t } = useTranslation();
   const form = useForm({
-    resolver: zodResolver(z.object({ text: z.string().pipe<z.ZodType<Value>>(schema) })),
+    resolver: zodResolver(z.object({ text: z.preprocess((typed: string) => typed, schema) })),
     defaultValues: { text: initialValue },
   });
   return (

@@ -12,6 +12,8 @@ export const common = {
   save: 'Save',
   seeAll: 'See all',
   nameOfMine: '{{name}} (you)',
+  tabs: { home: 'Home', history: 'History', start: 'Start', backToSession: 'Back to your session' },
+  totals: { distance: 'Distance', sessions: 'Sessions', time: 'Moving' },
   unsaved: {
     title: 'Discard your changes?',
     message: 'What you typed has not been saved.',

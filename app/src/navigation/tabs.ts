@@ -1,0 +1,25 @@
+import type { i18n } from 'i18next';
+import type { LucideIcon } from 'lucide-react-native';
+import ChartColumn from 'lucide-react-native/icons/chart-no-axes-column';
+import House from 'lucide-react-native/icons/house';
+import type { ComponentType } from 'react';
+import { HistoryScreen } from '@/screens/app/history/History.screen';
+import { HomeScreen } from '@/screens/app/home/Home.screen';
+
+export type TabParams = {
+  Home: undefined;
+  History: undefined;
+};
+
+export interface Tab {
+  name: keyof TabParams;
+  component: ComponentType;
+  icon: LucideIcon;
+  title(t: i18n['t']): string;
+}
+
+/** In the bar's order. Start goes in the middle. */
+export const tabs: Tab[] = [
+  { name: 'Home', component: HomeScreen, icon: House, title: (t) => t('tabs.home') },
+  { name: 'History', component: HistoryScreen, icon: ChartColumn, title: (t) => t('tabs.history') },
+];
