@@ -3,5 +3,5 @@ export interface ChoiceProps<Value extends string> {
   label: string;
   options: { value: Value; label: string }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
