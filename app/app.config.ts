@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withInfoPlist } from 'expo/config-plugins';
 
 const { API_URL, GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY } = process.env;
 
@@ -13,11 +14,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './src/assets/icon.png',
-  ios: {
-    bundleIdentifier: APP_ID,
-    // For cues spoken on a locked phone. The location plugin adds its own mode.
-    infoPlist: { UIBackgroundModes: ['audio'] },
-  },
+  ios: { bundleIdentifier: APP_ID },
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: './src/assets/adaptive-icon.png', backgroundColor: '#0A6FDB' },
@@ -78,4 +75,8 @@ const config: ExpoConfig = {
   },
 };
 
-export default config;
+// Audio is for cues on a locked phone. expo-task-manager would add "fetch", which we don't use.
+export default withInfoPlist(config, (withPlist) => {
+  withPlist.modResults.UIBackgroundModes = ['audio', 'location'];
+  return withPlist;
+});

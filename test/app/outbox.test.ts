@@ -1,0 +1,268 @@
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import { faults } from './support/memory-server';
+import { moverInMemory } from './support/mover';
+
+const AN_HOUR_MS = 3_600_000;
+
+beforeEach(() => void vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] }));
+afterEach(() => void vi.useRealTimers());
+
+const wait = (ms = 0) => vi.advanceTimersByTimeAsync(ms);
+
+/** A session whose first upload has met `fault`. The server is well again afterwards. */
+async function uploadMeeting(fault) {
+  const { mover, phone, server } = await moverInMemory();
+  server.faultFor = () => fault;
+  const id = await mover.saveSession();
+  await wait();
+  server.faultFor = null;
+  return { mover, phone, server, id, session: () => mover.sessions.find(id) };
+}
+
+const routeWrite = (id) => ({
+  record: { kind: 'route', id },
+  method: 'PUT',
+  path: `/routes/${id}`,
+  body: {},
+});
+
+describe.each([
+  ['an unreachable server', faults.unreachable],
+  ['a 500', faults.status(500)],
+  ['a 408', faults.status(408)],
+  ['a 429', faults.status(429)],
+  ["a hotel's page", faults.hotelPage],
+  ["a hotel's 403", faults.hotelRefusal],
+  ['a reply that is cut short', faults.replyCutShort],
+])('after %s', (_, fault) => {
+  test('the session still awaits sync', async () => {
+    const { session } = await uploadMeeting(fault);
+
+    expect(session()).toMatchObject({ syncState: 'local', syncError: null });
+  });
+
+  test('it is sent again unprompted, and stored once', async () => {
+    const { server, id, session } = await uploadMeeting(fault);
+
+    await wait(1000);
+
+    expect(session().syncState).toBe('synced');
+    expect([...server.sessions.keys()]).toEqual([id]);
+  });
+});
+
+describe('a slow server', () => {
+  test('is given up on after ten seconds', async () => {
+    const { session } = await uploadMeeting(faults.slow);
+
+    await wait(9900);
+    expect(session().syncState).toBe('syncing');
+    await wait(300);
+    expect(session().syncState).toBe('local');
+  });
+
+  test('gets a second more for every 20 KB that is sent', async () => {
+    const { mover, server } = await moverInMemory();
+    const { outbox } = mover.account;
+    server.faultFor = () => faults.slow;
+
+    outbox.add({ ...routeWrite('long'), body: { polyline: '?'.repeat(200_000) } });
+
+    await wait(19_900);
+    expect(outbox.statuses('route')('long').syncState).toBe('syncing');
+    await wait(200);
+    expect(outbox.statuses('route')('long').syncState).toBe('local');
+  });
+});
+
+describe('retrying', () => {
+  test('an upload whose reply was lost is repeated under the same id', async () => {
+    const { server, id, session } = await uploadMeeting(faults.replyLost);
+
+    await wait(AN_HOUR_MS);
+
+    expect(server.writes).toEqual([`PUT /sessions/${id}`, `PUT /sessions/${id}`]);
+    expect(session().syncState).toBe('synced');
+  });
+
+  test('an upload that a kill interrupted is finished by the next launch', async () => {
+    const { mover, server, id, session } = await uploadMeeting(faults.slow);
+
+    mover.relaunch();
+    await wait();
+
+    expect(session().syncState).toBe('synced');
+    expect([...server.sessions.keys()]).toEqual([id]);
+  });
+
+  test('tries get rarer during a long outage, and never stop', async () => {
+    const { server } = await uploadMeeting(faults.unreachable);
+    server.faultFor = () => faults.unreachable;
+
+    await wait(AN_HOUR_MS);
+
+    expect(server.writes.length).toBeGreaterThanOrEqual(20);
+    expect(server.writes.length).toBeLessThanOrEqual(33);
+  });
+
+  test("the network's return sends at once, without waiting out the backoff", async () => {
+    const { mover, phone } = await moverInMemory();
+    phone.set({ isOnline: false });
+    const id = await mover.saveSession();
+    await wait(AN_HOUR_MS);
+
+    phone.set({ isOnline: true });
+    await wait();
+
+    expect(mover.sessions.find(id).syncState).toBe('synced');
+  });
+
+  test('an upload that always breaks the server holds up no other', async () => {
+    const { mover, server, id } = await uploadMeeting(faults.status(500));
+    server.faultFor = (write) => (write.endsWith(id) ? faults.status(500) : null);
+
+    const other = await mover.saveSession();
+    await wait();
+
+    expect([...server.sessions.keys()]).toEqual([other]);
+  });
+
+  test('a closed app leaves no timer behind', async () => {
+    const { mover } = await uploadMeeting(faults.unreachable);
+
+    mover.wayfellow.close();
+    await wait();
+
+    expect(vi.getTimerCount()).toBe(0);
+  });
+});
+
+describe('a refusal', () => {
+  const refusal = faults.status(422, 'That session starts in the future.');
+
+  test("marks the session failed with the server's message, also after a relaunch", async () => {
+    const { mover, session } = await uploadMeeting(refusal);
+
+    mover.relaunch();
+    await wait(AN_HOUR_MS);
+
+    expect(session()).toMatchObject({
+      syncState: 'failed',
+      syncError: 'That session starts in the future.',
+    });
+  });
+
+  test('holds up no other session', async () => {
+    const { mover, server } = await uploadMeeting(refusal);
+
+    const other = await mover.saveSession();
+    await wait();
+
+    expect([...server.sessions.keys()]).toEqual([other]);
+  });
+
+  test("holds the session's later writes until Retry, which sends them in order", async () => {
+    const { mover, server, id } = await uploadMeeting(refusal);
+    mover.sessions.rename(id, 'Second try');
+    await wait();
+
+    mover.sessions.retrySync(id);
+    await wait();
+
+    expect(server.writes.slice(1)).toEqual([`PUT /sessions/${id}`, `PATCH /sessions/${id}`]);
+  });
+
+  test('goes away with the session when that is deleted', async () => {
+    const { mover, id } = await uploadMeeting(refusal);
+
+    mover.sessions.remove(id);
+    await wait();
+
+    expect(mover.account.outbox.unsyncedCount()).toBe(0);
+  });
+});
+
+describe('a change made while the upload is on its way', () => {
+  async function uploadUnderWay() {
+    const delayed = (_, answer) => new Promise((done) => setTimeout(done, 5000)).then(answer);
+    const upload = await uploadMeeting(delayed);
+    upload.server.faultFor = () => faults.unreachable;
+    return upload;
+  }
+
+  test("a rename isn't undone by the upload's reply", async () => {
+    const { mover, id, session } = await uploadUnderWay();
+
+    mover.sessions.rename(id, 'Canal loop');
+    await wait(5000);
+
+    expect(session().title).toBe('Canal loop');
+  });
+
+  test("a deletion isn't undone by the upload's reply", async () => {
+    const { mover, id, session } = await uploadUnderWay();
+
+    mover.sessions.remove(id);
+    await wait(5000);
+
+    expect(session()).toBeNull();
+    expect(mover.account.outbox.unsyncedCount()).toBe(1);
+  });
+});
+
+describe('a session on a route that is still queued', () => {
+  async function sessionOnRouteMeeting(fault) {
+    const { mover, server } = await moverInMemory();
+    server.faultFor = (write) => (write.includes('/routes/') ? fault : null);
+    mover.account.outbox.add(routeWrite('canal'));
+    mover.account.outbox.add({ ...routeWrite('canal'), method: 'PATCH' });
+    const id = await mover.saveSession({ routeId: 'canal' });
+    await wait();
+    return { server, id };
+  }
+
+  test('waits for the route', async () => {
+    const { server } = await sessionOnRouteMeeting(faults.status(500));
+
+    expect(server.writes).not.toContainEqual(expect.stringContaining('/sessions/'));
+  });
+
+  test('goes anyway if the route is refused', async () => {
+    const { server, id } = await sessionOnRouteMeeting(faults.status(400));
+
+    expect([...server.sessions.keys()]).toEqual([id]);
+  });
+});
+
+describe('a 401', () => {
+  test('holds the queue and asks for a sign-in', async () => {
+    const { mover, server } = await uploadMeeting(faults.status(401));
+
+    await mover.saveSession();
+    await wait(AN_HOUR_MS);
+
+    expect(server.writes).toHaveLength(1);
+    expect(mover.wayfellow.auth.store.getState().needsSignIn).toBe(true);
+  });
+
+  test('is lifted by signing in again', async () => {
+    const { mover, session } = await uploadMeeting(faults.status(401));
+
+    await mover.wayfellow.auth.verifyCode('mover@wayfellow.test', '123456');
+    await wait();
+
+    expect(session().syncState).toBe('synced');
+    expect(mover.wayfellow.auth.store.getState().needsSignIn).toBe(false);
+  });
+
+  test("and the sign-in after it don't disturb a recording", async () => {
+    const { mover, phone } = await uploadMeeting(faults.status(401));
+    await mover.start();
+    phone.travel({ distanceM: 300, seconds: 100 });
+
+    await mover.wayfellow.auth.verifyCode('mover@wayfellow.test', '123456');
+    phone.travel({ distanceM: 300, seconds: 100 });
+
+    expect(mover.recording).toMatchObject({ state: 'recording', distanceM: 600 });
+  });
+});
