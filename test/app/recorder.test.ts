@@ -39,8 +39,9 @@ describe('measuring', () => {
     phone.travel({ distanceM: 1000, seconds: 300 });
 
     expect(mover.recording.distanceM).toBe(1000);
-    const westmost = Math.min(...mover.recording.lines.flat().map(({ lng }) => lng));
-    expect(westmost).toBeGreaterThan(outlier.lng + 0.01);
+    const { lines, tail } = mover.recording;
+    const westmost = Math.min(...[...lines, ...tail].flat().map(({ lng }) => lng));
+    expect(westmost).toBeCloseTo(fixAt(0).lng, 3);
   });
 
   test('a tunnel is bridged', async () => {

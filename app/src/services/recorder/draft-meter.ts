@@ -1,5 +1,5 @@
 import { estimateCalories, isLongEnough, Meter } from '@wayfellow/core';
-import type { Fix, LatLng, Measurement } from '@wayfellow/core';
+import type { Fix, LiveLine, Measurement } from '@wayfellow/core';
 import type { Draft } from './draft';
 import type { GpsSignal, RecordingProgress } from './recording';
 import { endOf, stateOf, stretchAt, unpausedSecondsAt } from './timeline';
@@ -41,9 +41,8 @@ export class DraftMeter {
     };
   }
 
-  lines(): LatLng[][] {
-    const { history, tail } = this.caughtUp().liveLine();
-    return [...history, ...tail];
+  liveLine(): LiveLine {
+    return this.caughtUp().liveLine();
   }
 
   measurement(): Measurement {

@@ -1,5 +1,5 @@
 import { encodeSegments, localDateOf, summariseSession } from '@wayfellow/core';
-import type { Fix, Measurement } from '@wayfellow/core';
+import type { Fix, LiveLine, Measurement } from '@wayfellow/core';
 import { createStore } from 'zustand/vanilla';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Unsubscribe } from '@/device/device';
@@ -19,6 +19,7 @@ import { applyTimeLimit, finishAt, pauseAt, resumeAt, startTimeline } from './ti
 import type { Timeline } from './timeline';
 
 const REDRAW_EVERY_MS = 1000;
+const UNDRAWN: LiveLine = { history: [], tail: [] };
 
 type StartOptions = Pick<DraftSetup, 'type' | 'notice'> & { routeId?: string | null };
 
@@ -73,8 +74,8 @@ export function createRecorder(base: AccountBase, profile: Profile, sessions: Se
     if (!live) return store.setState({ recording: null });
     const progress = progressOf(live);
     if (lifecycle.isForeground() || progress.state !== store.getState().recording?.state) {
-      const lines = lifecycle.isForeground() ? live.meter.lines() : [];
-      store.setState({ recording: { ...progress, lines } });
+      const { history, tail } = lifecycle.isForeground() ? live.meter.liveLine() : UNDRAWN;
+      store.setState({ recording: { ...progress, lines: history, tail } });
     }
     listeners.emit(progress);
   }

@@ -1,4 +1,4 @@
-import type { ActivityType, Fix, LatLng } from '@wayfellow/core';
+import type { ActivityType, Fix, LiveLine } from '@wayfellow/core';
 
 export type GpsSignal = 'searching' | 'weak' | 'good';
 
@@ -27,7 +27,8 @@ export interface RecordingProgress {
   isStorageFull: boolean;
 }
 
+/** What a screen shows: the progress, with the thinned line so far and its newest part. */
 export interface Recording extends RecordingProgress {
-  /** The thinned history, whose lines keep their identity between redraws, then a short tail. */
-  lines: LatLng[][];
+  lines: LiveLine['history'];
+  tail: LiveLine['tail'];
 }
