@@ -61,7 +61,7 @@ export const record = {
     signal: { searching: 'Finding GPS', weak: 'Weak GPS', good: 'Good GPS' },
     storageFull: {
       title: 'Your phone is out of space',
-      message: 'New points can’t be stored. Free some space now to keep the whole session.',
+      message: 'Free some space before you close Wayfellow, or the newest part will be lost.',
     },
   },
   summary: {

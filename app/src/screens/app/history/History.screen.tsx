@@ -15,7 +15,6 @@ import { Text } from '@/components/Text';
 import type { SavedSession } from '@/database/sessions.table';
 import { FixedPage } from '@/layouts/FixedPage';
 import { PAGE_PADDING } from '@/layouts/page';
-import { useAttempt } from '@/lib/useAttempt';
 import { useFormat } from '@/lib/useFormat';
 import { useAccount } from '@/stores/account.store';
 import { useSessionPages } from '@/stores/sessions.store';
@@ -27,8 +26,7 @@ const FILTERS = ['all', ...ACTIVITY_TYPES] as const;
 export function HistoryScreen(): ReactNode {
   const { t } = useTranslation('history');
   const navigation = useNavigation();
-  const account = useAccount();
-  const attempt = useAttempt();
+  const { sync } = useAccount();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
   const [isRefreshing, setIsRefreshing] = useState(false);
   const type = filter === 'all' ? null : filter;
@@ -36,7 +34,7 @@ export function HistoryScreen(): ReactNode {
 
   async function refresh(): Promise<void> {
     setIsRefreshing(true);
-    await attempt(() => account.sync());
+    await sync.syncNow();
     setIsRefreshing(false);
   }
 

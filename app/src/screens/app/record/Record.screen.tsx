@@ -23,6 +23,10 @@ export function RecordScreen({ navigation }: ScreenProps<'Record'>): ReactNode {
 
   if (!recording) return null;
 
+  const { lines, tail, lastFix } = recording;
+  // Until the first steps make a line, the map shows where the mover stands.
+  const isAtStart = lastFix !== null && lines.length === 0 && tail.length === 0;
+
   return (
     <FixedPage footer={<RecordControls isPaused={isPaused} />}>
       <RecordStatus type={recording.type} signal={recording.signal} />
@@ -30,7 +34,7 @@ export function RecordScreen({ navigation }: ScreenProps<'Record'>): ReactNode {
         <RecordWarnings isStorageFull={recording.isStorageFull} />
         {/* The map takes whatever height the rest leaves. */}
         <View className="min-h-32 flex-1">
-          <MapCard isLive lines={recording.lines} tail={recording.tail} className="flex-1" />
+          <MapCard isLive lines={lines} tail={isAtStart ? [[lastFix]] : tail} className="flex-1" />
           {isPaused && <PausedBanner />}
         </View>
         <LiveFigures recording={recording} />
