@@ -32,15 +32,19 @@ export class Climb {
       this.hills = follow(this.hills, this.smoothedM());
     }
     this.window.push({ t, altM });
-    const expiredCount = this.window.findIndex((reading) => t - reading.t < this.windowMs);
-    this.windowSumM += altM - sumM(this.window.splice(0, expiredCount));
+    this.windowSumM += altM;
+    while (this.window[0] && t - this.window[0].t >= this.windowMs) {
+      this.windowSumM -= this.window[0].altM;
+      this.window.shift();
+    }
   }
 
   gainM(): number {
     const latest = this.window.at(-1);
     if (!latest || !this.hills) return 0;
     const ending = this.window.filter(({ t }) => latest.t - t < this.windowMs * END_WINDOW_SHARE);
-    return risesM(follow(follow(this.hills, this.smoothedM()), sumM(ending) / ending.length));
+    const endingM = ending.reduce((sum, { altM }) => sum + altM, 0) / ending.length;
+    return risesM(follow(follow(this.hills, this.smoothedM()), endingM));
   }
 
   private smoothedM(): number {
@@ -51,17 +55,14 @@ export class Climb {
 /** A rise lasts until the altitude falls below its valley, or more than 3 m from its peak. */
 function follow(hills: Hills | undefined, altM: number): Hills {
   if (!hills) return { earlierRisesM: 0, valleyM: altM, peakM: altM };
-  if (altM < hills.valleyM || hills.peakM - altM > SMALLEST_RISE_M) {
+  const { earlierRisesM, valleyM, peakM } = hills;
+  if (altM < valleyM || peakM - altM > SMALLEST_RISE_M) {
     return { earlierRisesM: risesM(hills), valleyM: altM, peakM: altM };
   }
-  return altM > hills.peakM ? { ...hills, peakM: altM } : hills;
+  return { earlierRisesM, valleyM, peakM: Math.max(peakM, altM) };
 }
 
 function risesM({ earlierRisesM, valleyM, peakM }: Hills): number {
   const riseM = peakM - valleyM;
   return riseM > SMALLEST_RISE_M ? earlierRisesM + riseM : earlierRisesM;
-}
-
-function sumM(readings: readonly Reading[]): number {
-  return readings.reduce((sum, { altM }) => sum + altM, 0);
 }

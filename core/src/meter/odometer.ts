@@ -18,7 +18,11 @@ export class Odometer {
     for (const leg of legs) {
       if (leg.motion === 'moving') this.movingSeconds += leg.seconds;
       const stepM = metresBetween(this.lastPoint, leg.fix);
-      if (stepM >= SPACING_M[leg.motion]) points.push(this.count(leg, stepM));
+      if (stepM < SPACING_M[leg.motion]) continue;
+
+      const departure = this.departureBefore(leg);
+      if (departure) points.push(departure);
+      points.push(this.count(leg, stepM));
     }
     return points;
   }
@@ -30,6 +34,13 @@ export class Odometer {
     const lastLeg = legs.at(-1);
     if (lastLeg && lastLeg.fix.t > trial.lastPoint.t) points.push(trial.close(lastLeg));
     return points;
+  }
+
+  /** The last point again, at the end of a stop, or the next few metres would seem to take it all. */
+  private departureBefore({ fix, motion }: Leg): CountedPoint | null {
+    const movingMs = Math.round((this.movingSeconds - this.lastPoint.movingSeconds) * 1000);
+    const t = fix.t - movingMs;
+    return motion === 'moving' && t > this.lastPoint.t ? { ...this.lastPoint, t } : null;
   }
 
   private close(leg: Leg): CountedPoint {

@@ -3,8 +3,9 @@ import { metresBetween, secondsBetween } from '../track/geo';
 
 const STOP_SECONDS = 10;
 const STOP_SPEED_MPS = 0.5;
+const SAME_SPOT_M = 0.5;
 
-/** `arrived` is the one fix in a stop at which the stop was first seen. */
+/** `arrived` is the one leg of a stop that ends where the mover came to rest. */
 export type Motion = 'moving' | 'arrived' | 'stopped';
 
 /** The way from the previous fix to this one. */
@@ -72,7 +73,11 @@ export class StopWindow {
 
   private markStop(): void {
     const isNewStop = [this.lastSettled, ...this.legs].every((leg) => leg.motion === 'moving');
-    if (isNewStop) this.latest().motion = 'arrived';
+    if (isNewStop) {
+      const spot = this.latest().fix;
+      const arrival = this.legs.find((leg) => metresBetween(leg.fix, spot) < SAME_SPOT_M);
+      if (arrival) arrival.motion = 'arrived';
+    }
     for (const leg of this.legs) {
       if (leg.motion === 'moving') leg.motion = 'stopped';
     }

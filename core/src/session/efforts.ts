@@ -24,10 +24,11 @@ interface Mark {
 }
 
 export function bestEfforts(measurement: Measurement): BestEfforts {
+  const marks = marksOf(measurement, Infinity);
   const efforts: BestEfforts = {};
   for (const name of EFFORT_NAMES) {
-    const seconds = fastestSeconds(measurement, EFFORT_DISTANCES_M[name]);
-    if (seconds !== null) efforts[name] = seconds;
+    const distanceM = EFFORT_DISTANCES_M[name];
+    if (covers(measurement, distanceM)) efforts[name] = fastestSpanSeconds(marks, distanceM);
   }
   return efforts;
 }
@@ -43,41 +44,44 @@ export function fastestSeconds(
   maxPauseSeconds = Infinity,
 ): number | null {
   if (!covers(measurement, distanceM)) return null;
-  const marks = marksOf(measurement, maxPauseSeconds);
-  const spanM = Math.min(distanceM, marks.at(-1)?.metres ?? 0);
-  if (spanM <= 0) return null;
-
-  // The fastest span either ends at a mark or begins at one, which is to end at one in reverse.
-  const reversed = marks.map(({ metres, seconds }) => ({ metres: -metres, seconds: -seconds }));
-  reversed.reverse();
-  return Math.round(Math.min(fastestToAMark(marks, spanM), fastestToAMark(reversed, spanM)));
+  return fastestSpanSeconds(marksOf(measurement, maxPauseSeconds), distanceM);
 }
 
 function marksOf({ points }: Measurement, maxPauseSeconds: number): Mark[] {
-  let [previous] = points;
   let seconds = 0;
-  return points.map((point) => {
-    const legSeconds = secondsBetween(previous ?? point, point);
-    const isPause = previous?.stretch !== point.stretch;
+  return points.map((point, index) => {
+    const previous = points[Math.max(0, index - 1)] ?? point;
+    const legSeconds = secondsBetween(previous, point);
+    const isPause = previous.stretch !== point.stretch;
     seconds += isPause ? Math.min(legSeconds, maxPauseSeconds) : legSeconds;
-    previous = point;
     return { metres: point.distanceM, seconds };
   });
 }
 
-function fastestToAMark(marks: readonly Mark[], spanM: number): number {
+/** Slides a span along the track. It is fastest at a place where one of its ends meets a mark. */
+function fastestSpanSeconds(marks: readonly Mark[], distanceM: number): number {
+  const spanM = Math.min(distanceM, marks.at(-1)?.metres ?? 0);
   let fastest = Infinity;
-  let startIndex = 0;
-  for (const end of marks) {
-    const startM = end.metres - spanM;
-    while ((marks[startIndex + 1]?.metres ?? Infinity) <= startM) startIndex += 1;
-    const before = marks[startIndex];
-    const after = marks[startIndex + 1];
-    if (!before || !after || startM < before.metres) continue;
+  let behind = 0;
+  let ahead = 0;
+  for (const mark of marks) {
+    const startM = mark.metres - spanM;
+    const endM = mark.metres + spanM;
+    // Marks share a distance during a rest. A span begins at the last of them and ends at the first.
+    while ((marks[behind + 1]?.metres ?? Infinity) <= startM) behind += 1;
+    while ((marks[ahead + 1]?.metres ?? Infinity) < endM) ahead += 1;
 
-    const share = (startM - before.metres) / (after.metres - before.metres);
-    const startSeconds = before.seconds + share * (after.seconds - before.seconds);
-    fastest = Math.min(fastest, end.seconds - startSeconds);
+    const startSeconds = secondsAt(startM, marks[behind], marks[behind + 1]);
+    const endSeconds = secondsAt(endM, marks[ahead], marks[ahead + 1]);
+    if (startSeconds !== null) fastest = Math.min(fastest, mark.seconds - startSeconds);
+    if (endSeconds !== null) fastest = Math.min(fastest, endSeconds - mark.seconds);
   }
-  return fastest;
+  return Math.round(fastest);
+}
+
+/** Null before the track's start and past its end. */
+function secondsAt(metres: number, from: Mark | undefined, to: Mark | undefined): number | null {
+  if (!from || !to || metres < from.metres) return null;
+  const share = (metres - from.metres) / (to.metres - from.metres);
+  return from.seconds + share * (to.seconds - from.seconds);
 }

@@ -4,15 +4,13 @@ const NO_PROGRESS: Progress = { t: 0, distanceM: 0, movingSeconds: 0, movingM: 0
 
 /** When a session first reached a distance, in epoch milliseconds, or null if it never did. */
 export function instantAtDistance(measurement: Measurement, distanceM: number): number | null {
-  const { points } = measurement;
-  return points.length > 0 && covers(measurement, distanceM)
-    ? Math.round(progressAt(points, distanceM).t)
-    : null;
+  if (!covers(measurement, distanceM)) return null;
+  return Math.round(progressAt(measurement.points, distanceM).t);
 }
 
 /** To the whole metre, like the session's own distance. */
 export function covers(measurement: Measurement, distanceM: number): boolean {
-  return measurement.distanceM >= Math.floor(distanceM);
+  return distanceM >= 1 && measurement.distanceM >= Math.floor(distanceM);
 }
 
 /** The progress on first reaching a distance, or the track's whole distance if that is less. */

@@ -34,8 +34,12 @@ export function thinLines<Point extends LatLng>(
 }
 
 function longest<Line extends readonly unknown[]>(lines: readonly Line[], count: number): Line[] {
-  const chosen = new Set([...lines].sort((a, b) => b.length - a.length).slice(0, count));
-  return [...new Set(lines)].filter((line) => chosen.has(line));
+  return lines
+    .map((line, index) => ({ line, index }))
+    .sort((a, b) => b.line.length - a.line.length)
+    .slice(0, count)
+    .sort((a, b) => a.index - b.index)
+    .map(({ line }) => line);
 }
 
 function pointCount(lines: readonly (readonly unknown[])[]): number {
