@@ -1,7 +1,9 @@
 import type { Logger } from 'pino';
 import type { Settings } from './config/settings.config';
 import type { Database } from './lib/database';
+import type { Realtime } from './realtime/realtime';
 import type { MailSender } from './senders/mail.sender';
+import type { PushSender } from './senders/push.sender';
 import type { SmsSender } from './senders/sms.sender';
 
 export interface Clock {
@@ -17,9 +19,12 @@ export interface ServerParts {
   mail: MailSender;
   /** Without one, people sign in by email only. */
   sms: SmsSender | null;
+  /** Without one, people hear of news when they next open the app. */
+  push: PushSender | null;
 }
 
 /** What services work with. */
 export interface Backend extends ServerParts {
   db: Database;
+  realtime: Realtime;
 }

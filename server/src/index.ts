@@ -12,6 +12,7 @@ try {
     log: openLog(settings.LOG_LEVEL),
     mail: smtpSender(settings.SMTP_URL, settings.MAIL_FROM),
     sms: settings.SMS_GATEWAY_URL ? gatewaySender(settings.SMS_GATEWAY_URL) : null,
+    push: null,
   });
   process.once('SIGINT', server.close);
   process.once('SIGTERM', server.close);

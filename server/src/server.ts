@@ -8,6 +8,8 @@ import type { Settings } from './config/settings.config';
 import { scheduleJobs } from './jobs';
 import { connectDatabase } from './lib/database';
 import { migrate } from './migrate';
+import { Hub } from './realtime/hub';
+import { openRealtime } from './realtime/realtime';
 
 export interface RunningServer {
   port: number;
@@ -24,13 +26,19 @@ export async function launchServer(
   const { settings, log } = parts;
   await migrate(settings.DATABASE_URL);
 
-  const backend: Backend = { ...parts, db: connectDatabase(settings.DATABASE_URL) };
+  const hub = new Hub(log);
+  const backend: Backend = {
+    ...parts,
+    db: connectDatabase(settings.DATABASE_URL),
+    realtime: openRealtime(hub, settings, log),
+  };
   const { http, port } = await listen(createApp(backend, extraMiddleware).fetch, settings);
   const stopJobs = scheduleJobs(backend);
   log.info({ port }, 'Listening');
 
   async function close(): Promise<void> {
     await Promise.all([promisify(http.close.bind(http))(), stopJobs()]);
+    backend.realtime.close();
     await backend.db.pool.end();
     log.info('Stopped');
   }

@@ -6,6 +6,7 @@ import { launchServer } from '@wayfellow/server/server';
 import { issueToken } from '@wayfellow/server/services/token.service';
 import { findOrCreateUser } from '@wayfellow/server/services/user.service';
 import { createScratchDatabase } from '../../dev/database';
+import { fakePushSender } from '../../dev/fake-push';
 import { fakeSmsSender } from '../../dev/fake-sms';
 import { openMailbox } from '../../dev/mailbox';
 import { SimulatedClock } from '../../dev/stand-ins/clock';
@@ -18,6 +19,7 @@ import { apiClient } from './api';
 export async function startTestServer({ env = {}, middleware = [], ...parts } = {}) {
   const codes = [];
   const logLines = [];
+  const push = fakePushSender();
   const database = await createScratchDatabase();
   const mailbox = await openMailbox((sent) => codes.push(sent));
   const settings = readSettings({
@@ -37,6 +39,7 @@ export async function startTestServer({ env = {}, middleware = [], ...parts } = 
       log: openLog('info', { write: (line) => logLines.push(line) }),
       mail: smtpSender(settings.SMTP_URL, settings.MAIL_FROM),
       sms: fakeSmsSender((sent) => codes.push(sent)),
+      push,
       ...parts,
     },
     middleware,
@@ -67,6 +70,7 @@ export async function startTestServer({ env = {}, middleware = [], ...parts } = 
     db: backend.db,
     clock: backend.clock,
     logLines,
+    pushes: push.sent,
     guest: apiClient(url),
     lastCodeFor: (contact) => codes.findLast(({ to }) => to === contact)?.code,
     signUp,

@@ -14,6 +14,9 @@ const settingsSchema = z.object({
   PORT: wholeNumber.max(65535).default(3000),
   HOST: z.string().optional(),
   TRUSTED_PROXIES: wholeNumber.default(0),
+  REDIS_URL: z
+    .url({ protocol: /^rediss?$/, error: 'must be a redis:// or rediss:// address' })
+    .optional(),
   SMS_GATEWAY_URL: webAddress.optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
