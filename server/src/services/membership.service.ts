@@ -1,0 +1,55 @@
+import type { Sql, Transaction } from '../lib/database';
+import { Refusal } from '../lib/refusal';
+import type { User } from '../schemas/user.schema';
+
+type Role = 'admin' | 'member';
+
+/**
+ * Changes to a group and to who is in it take turns on this lock. It comes after `lockUser`, and
+ * before the check of the caller's role, which then holds until the commit.
+ */
+export async function lockGroup(tx: Transaction, groupId: string): Promise<void> {
+  await tx.first('SELECT 1 FROM mover_groups WHERE id = ? FOR UPDATE', [groupId]);
+}
+
+export async function roleOf(sql: Sql, userId: string, groupId: string): Promise<Role | null> {
+  const membership = await sql.first<{ role: Role }>(
+    'SELECT role FROM memberships WHERE group_id = ? AND user_id = ?',
+    [groupId, userId],
+  );
+  return membership?.role ?? null;
+}
+
+/** The refusal is the same whether or not the group exists. */
+export async function requireMember(sql: Sql, userId: string, groupId: string): Promise<Role> {
+  const role = await roleOf(sql, userId, groupId);
+  if (!role) throw new Refusal(403, 'not_member', 'You are not a member of this group.');
+  return role;
+}
+
+export async function requireAdmin(sql: Sql, userId: string, groupId: string): Promise<void> {
+  const role = await requireMember(sql, userId, groupId);
+  if (role !== 'admin') throw new Refusal(403, 'not_admin', 'Only a group admin can do that.');
+}
+
+export function requireVerified({ verified }: Pick<User, 'verified'>): void {
+  if (!verified) {
+    throw new Refusal(403, 'not_verified', 'Sign in again to verify your email or phone number.');
+  }
+}
+
+export async function groupIdsOf(sql: Sql, userId: string): Promise<string[]> {
+  const rows = await sql.all<{ id: string }>(
+    'SELECT group_id AS id FROM memberships WHERE user_id = ? ORDER BY group_id',
+    [userId],
+  );
+  return rows.map(({ id }) => id);
+}
+
+export async function memberIdsOf(sql: Sql, groupId: string): Promise<string[]> {
+  const rows = await sql.all<{ id: string }>(
+    'SELECT user_id AS id FROM memberships WHERE group_id = ?',
+    [groupId],
+  );
+  return rows.map(({ id }) => id);
+}
