@@ -27,7 +27,7 @@ export async function requireMember(sql: Sql, userId: string, groupId: string): 
   return role;
 }
 
-export async function requireAdmin(sql: Sql, userId: string, groupId: string): Promise<void> {
+export async function requireGroupAdmin(sql: Sql, userId: string, groupId: string): Promise<void> {
   const role = await requireMember(sql, userId, groupId);
   if (role !== 'admin') throw new Refusal(403, 'not_admin', 'Only a group admin can do that.');
 }
