@@ -1,4 +1,6 @@
 export * from './activity';
+export * from './chat/fields';
+export * from './chat/socket';
 export * from './dates';
 export * from './input/contact';
 export * from './input/fields';
@@ -16,6 +18,7 @@ export * from './session/summary';
 export * from './time-text';
 export * from './track/fix';
 export * from './track/geo';
+export * from './track/hidden-ends';
 export * from './track/thin';
 export * from './track/wire';
 export * from './units';
