@@ -1,21 +1,16 @@
-import type { LatLng } from '@wayfellow/core';
+import { type LatLng, pointAtOffset } from '@wayfellow/core';
 
 /** Where someone is after covering a distance. A course has no end: a loop goes round again. */
-export type Course = (distanceM: number) => LatLng & { altM: number };
+type Course = (distanceM: number) => LatLng & { altM: number };
 
 /** Metres east and north of the start, and above the sea. */
 type Waypoint = readonly [eastM: number, northM: number, altM: number];
 
 /** Holyrood Park, Edinburgh. */
 const START: LatLng = { lat: 55.9508, lng: -3.1715 };
-const METRES_PER_DEGREE = 111_195;
 
 function place([eastM, northM, altM]: Waypoint): ReturnType<Course> {
-  return {
-    lat: START.lat + northM / METRES_PER_DEGREE,
-    lng: START.lng + eastM / (METRES_PER_DEGREE * Math.cos((START.lat * Math.PI) / 180)),
-    altM,
-  };
+  return { ...pointAtOffset(START, { x: eastM, y: northM }), altM };
 }
 
 function between(from: Waypoint, to: Waypoint, share: number): Waypoint {
@@ -39,9 +34,10 @@ function roundCorners(waypoints: Waypoint[]): Waypoint[] {
 
 function loopThrough(waypoints: Waypoint[]): Course {
   const legs = legsOf(roundCorners(roundCorners(waypoints)));
+  const lapM = legs.reduce((sum, leg) => sum + leg.lengthM, 0);
 
   return function placeAfter(distanceM): ReturnType<Course> {
-    let leftM = distanceM;
+    let leftM = distanceM % lapM;
     for (const { from, to, lengthM } of legs) {
       if (leftM < lengthM) return place(between(from, to, leftM / lengthM));
       leftM -= lengthM;
