@@ -7,6 +7,7 @@ import { launchServer } from '@wayfellow/server/server';
 import { cors } from 'hono/cors';
 import pretty from 'pino-pretty';
 import { ensureDatabase } from '../database';
+import { fakePushSender } from '../fake-push';
 import { fakeSmsSender } from '../fake-sms';
 import { openMailbox } from '../mailbox';
 import { seedDemoData } from '../seed';
@@ -43,6 +44,7 @@ async function serveForDevelopment(): Promise<void> {
       log,
       mail: smtpSender(settings.SMTP_URL, settings.MAIL_FROM),
       sms: fakeSmsSender(onCode),
+      push: fakePushSender(),
     },
     [cors({ origin: devSettings.previewOrigins, exposeHeaders: ['*'] })],
   );
