@@ -1,7 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 import { withInfoPlist } from 'expo/config-plugins';
 
-const { API_URL, GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY } = process.env;
+const androidMapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+const iosMapsKey = process.env.GOOGLE_MAPS_IOS_KEY;
 
 const APP_ID = 'app.wayfellow';
 
@@ -62,16 +63,16 @@ const config: ExpoConfig = {
     [
       'react-native-maps',
       {
-        androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY,
-        iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY,
+        androidGoogleMapsApiKey: androidMapsKey,
+        iosGoogleMapsApiKey: iosMapsKey,
       },
     ],
     // react-native-health-connect doesn't build for anything older.
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
   ],
   extra: {
-    apiUrl: API_URL?.replace(/\/+$/, ''),
-    hasMapsKey: { ios: Boolean(GOOGLE_MAPS_IOS_KEY), android: Boolean(GOOGLE_MAPS_ANDROID_KEY) },
+    apiUrl: process.env.API_URL?.replace(/\/+$/, ''),
+    hasMapsKey: { ios: Boolean(iosMapsKey), android: Boolean(androidMapsKey) },
   },
 };
 
