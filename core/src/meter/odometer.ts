@@ -1,4 +1,4 @@
-import { metresBetween } from '../track/geo';
+import { metresBetween, secondsBetween, speedBetween } from '../track/geo';
 import type { CountedPoint } from './measurement';
 import type { Leg, Motion } from './stop-window';
 
@@ -20,7 +20,7 @@ export class Odometer {
       const stepM = metresBetween(this.lastPoint, leg.fix);
       if (stepM < SPACING_M[leg.motion]) continue;
 
-      const departure = this.departureBefore(leg);
+      const departure = this.departureBefore(leg, stepM);
       if (departure) points.push(departure);
       points.push(this.count(leg, stepM));
     }
@@ -36,11 +36,16 @@ export class Odometer {
     return points;
   }
 
-  /** The last point again, at the end of a stop, or the next few metres would seem to take it all. */
-  private departureBefore({ fix, motion }: Leg): CountedPoint | null {
-    const movingMs = Math.round((this.movingSeconds - this.lastPoint.movingSeconds) * 1000);
-    const t = fix.t - movingMs;
-    return motion === 'moving' && t > this.lastPoint.t ? { ...this.lastPoint, t } : null;
+  /** The last point again as a stop ends, or the step out of it would seem to take the whole wait. */
+  private departureBefore({ from, fix, motion }: Leg, stepM: number): CountedPoint | null {
+    const movingSeconds = this.movingSeconds - this.lastPoint.movingSeconds;
+    const waitedSeconds = Math.round(secondsBetween(this.lastPoint, fix) - movingSeconds);
+    if (motion !== 'moving' || waitedSeconds === 0) return null;
+
+    // The step began within the stop, so its moving time alone would make it too quick.
+    const stepSeconds = Math.max(movingSeconds, stepM / speedBetween(from, fix));
+    const t = fix.t - Math.round(stepSeconds * 1000);
+    return t > this.lastPoint.t ? { ...this.lastPoint, t } : null;
   }
 
   private close(leg: Leg): CountedPoint {

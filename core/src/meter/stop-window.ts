@@ -10,6 +10,7 @@ export type Motion = 'moving' | 'arrived' | 'stopped';
 
 /** The way from the previous fix to this one. */
 export interface Leg {
+  from: Fix;
   fix: Fix;
   seconds: number;
   motion: Motion;
@@ -21,14 +22,14 @@ export class StopWindow {
   private readonly legs: Leg[] = [];
 
   constructor(first: Fix) {
-    this.lastSettled = { fix: first, seconds: 0, motion: 'stopped' };
+    this.lastSettled = { from: first, fix: first, seconds: 0, motion: 'stopped' };
   }
 
   /** Answers with the legs whose motion is now final. */
   add(fix: Fix): Leg[] {
-    const leg: Leg = { fix, seconds: secondsBetween(this.latest().fix, fix), motion: 'moving' };
+    const from = this.latest().fix;
     const settled = this.settleBefore(fix);
-    this.legs.push(leg);
+    this.legs.push({ from, fix, seconds: secondsBetween(from, fix), motion: 'moving' });
     if (this.isStop()) this.markStop();
     return settled;
   }

@@ -35,8 +35,7 @@ test('the clock runs through a stop', () => {
 
 test('waiting at the start and at the finish is no part of an effort', () => {
   const run = new Outing().stand(300).go(BRISK).go(BRISK).stand(300).measure();
-  // The first stride can't be told from the wait's jitter.
-  expect(fastestSeconds(run, 1000)).toBe(239);
+  expect(fastestSeconds(run, 1000)).toBe(240);
 });
 
 test('9.98 km has no 10 km effort', () => {
