@@ -48,3 +48,9 @@ CREATE TABLE removals (
   FOREIGN KEY (group_id) REFERENCES mover_groups (id) ON DELETE CASCADE,
   FOREIGN KEY (user_id) REFERENCES users (id) ON DELETE CASCADE
 ) CHARACTER SET ascii;
+
+-- People who have accepted an invitation to the app, so that each counts as one use.
+CREATE TABLE invited_users (
+  user_id CHAR(36) NOT NULL PRIMARY KEY,
+  FOREIGN KEY (user_id) REFERENCES users (id) ON DELETE CASCADE
+) CHARACTER SET ascii;
