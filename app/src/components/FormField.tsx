@@ -1,8 +1,7 @@
 import { clsx } from 'clsx';
-import { Input } from 'heroui-native/input';
 import type { ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import type { TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
 import { Field } from './Field';
 
 interface FormFieldProps<Typed extends FieldValues, Parsed> extends TextInputProps {
@@ -25,18 +24,17 @@ export function FormField<Typed extends FieldValues, Parsed>({
   } = useController({ control, name });
   return (
     <Field label={label} hint={hint} error={error?.message}>
-      <Input
+      <TextInput
         ref={ref}
-        variant="secondary"
         aria-label={label}
         accessibilityHint={error?.message ?? hint}
-        isInvalid={error !== undefined}
         value={value}
         onChangeText={onChange}
         onBlur={onBlur}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
         className={clsx(
-          'rounded-2xl px-4 text-[16px]',
+          'rounded-2xl border-2 bg-default px-3.5 font-normal text-[16px] text-foreground outline-none',
+          error ? 'border-danger-ink' : 'border-transparent focus:border-accent-ink',
           inputProps.multiline ? 'min-h-28 py-3' : 'min-h-13',
         )}
         {...inputProps}

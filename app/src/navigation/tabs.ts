@@ -1,6 +1,6 @@
 import type { i18n } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
-import ChartColumn from 'lucide-react-native/icons/chart-no-axes-column';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import House from 'lucide-react-native/icons/house';
 import type { ComponentType } from 'react';
 import { HistoryScreen } from '@/screens/app/history/History.screen';

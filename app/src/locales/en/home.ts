@@ -14,6 +14,6 @@ export const home = {
   recent: {
     title: 'Recent sessions',
     none: 'No sessions yet – tap Start',
-    noneMessage: 'Your runs, walks and rides will show here.',
+    noneMessage: 'Runs, walks and rides show here.',
   },
 } as const;

@@ -39,7 +39,7 @@ export const onboarding = {
   about: {
     title: 'Last step',
     headline: 'Make it yours',
-    message: 'Only what Wayfellow needs to get you moving.',
+    message: 'Just the basics, and you’re off.',
     name: 'Display name',
     nameHint: 'Shown in groups and on leaderboards.',
     units: 'Units',

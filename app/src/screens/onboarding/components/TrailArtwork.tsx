@@ -19,8 +19,8 @@ const PINES = [
   { x: 334, y: 277, scale: 0.45, fill: '#11479A' },
   { x: 22, y: 338, scale: 0.95, fill: '#0A2F6E' },
   { x: 48, y: 330, scale: 0.7, fill: '#0A2F6E' },
-  { x: 304, y: 456, scale: 1.4, fill: '#061E4A' },
-  { x: 342, y: 470, scale: 2, fill: '#061E4A' },
+  { x: 286, y: 462, scale: 1.2, fill: '#061E4A' },
+  { x: 344, y: 484, scale: 2.1, fill: '#061E4A' },
   { x: 24, y: 452, scale: 1.3, fill: '#061E4A' },
 ];
 
@@ -30,8 +30,8 @@ const FELLOWS = [
   { x: 244, y: 372, scale: 1.15, fill: '#0A6FDB' },
 ];
 
-const TRAIL_BEHIND = 'M96 490C110 420 244 424 244 372S112 342 112 304 204 276 204 252';
-const TRAIL_AHEAD = 'M204 252C204 238 168 240 168 230S186 220 196 215';
+const TRAIL_BEHIND = 'M96 490C110 420 244 424 244 372S112 342 112 304 176 272 204 252';
+const TRAIL_AHEAD = 'M204 252C216 244 262 252 276 240S268 228 258 226';
 
 /** Three fellows on a trail at dawn. Its colours are the same in dark and light. */
 export function TrailArtwork(): ReactNode {
