@@ -8,13 +8,14 @@ import type { Settings } from './config/settings.config';
 import { scheduleJobs } from './jobs';
 import { connectDatabase } from './lib/database';
 import { migrate } from './migrate';
+import { serveSockets } from './realtime/gateway';
 import { Hub } from './realtime/hub';
 import { openRealtime } from './realtime/realtime';
 
 export interface RunningServer {
   port: number;
   backend: Backend;
-  /** Lets requests and jobs that are under way finish first. */
+  /** Lets requests, messages and jobs that are under way finish first. */
   close(): Promise<void>;
 }
 
@@ -33,11 +34,12 @@ export async function launchServer(
     realtime: openRealtime(hub, settings, log),
   };
   const { http, port } = await listen(createApp(backend, extraMiddleware).fetch, settings);
+  const closeSockets = serveSockets(http, backend, hub);
   const stopJobs = scheduleJobs(backend);
   log.info({ port }, 'Listening');
 
   async function close(): Promise<void> {
-    await Promise.all([promisify(http.close.bind(http))(), stopJobs()]);
+    await Promise.all([promisify(http.close.bind(http))(), closeSockets(), stopJobs()]);
     backend.realtime.close();
     await backend.db.pool.end();
     log.info('Stopped');

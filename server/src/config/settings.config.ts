@@ -2,6 +2,16 @@ import { z } from 'zod';
 
 const webAddress = z.url({ protocol: /^https?$/, error: 'must be an https:// address' });
 const wholeNumber = z.coerce.number('must be a whole number').int('must be a whole number').min(0);
+const fingerprintList = z
+  .string()
+  .transform((list) => list.toUpperCase().split(/[\s,]+/))
+  .pipe(
+    z.array(
+      z
+        .string()
+        .regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'must be SHA-256 fingerprints, such as AB:CD:…'),
+    ),
+  );
 
 const settingsSchema = z.object({
   DATABASE_URL: z
@@ -18,6 +28,13 @@ const settingsSchema = z.object({
     .url({ protocol: /^rediss?$/, error: 'must be a redis:// or rediss:// address' })
     .optional(),
   SMS_GATEWAY_URL: webAddress.optional(),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}$/, 'must be 10 capitals and digits')
+    .optional(),
+  ANDROID_CERT_FINGERPRINTS: fingerprintList.optional(),
+  APP_STORE_URL: webAddress.optional(),
+  PLAY_STORE_URL: webAddress.optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 

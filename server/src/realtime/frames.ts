@@ -1,13 +1,8 @@
+import type { Failure } from '../lib/explain-error';
 import type { Message } from '../schemas/message.schema';
 
 /** Who hears a frame. A token's topic takes its hash, and holds the sockets opened with it. */
 export type Topic = `${'user' | 'token' | 'group' | 'event'}:${string}`;
-
-/** The status and body that the same request would get over HTTP. */
-interface Refused {
-  status: number;
-  error: { code: string; message: string };
-}
 
 /** Says only what has changed. A phone that shows it fetches it again. */
 export type Hint =
@@ -22,5 +17,5 @@ export type ServerFrame =
   | { type: 'heartbeat'; data: Record<string, never> }
   | { type: 'message.new'; data: Message }
   | { type: 'message.ack'; data: { clientId: string; message: Message } }
-  | { type: 'message.refused'; data: Refused & { clientId: string } }
-  | { type: 'frame.refused'; data: Refused };
+  | { type: 'message.refused'; data: Failure & { clientId: string } }
+  | { type: 'frame.refused'; data: Failure };

@@ -1,11 +1,9 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { SOCKET_CLOSE } from '@wayfellow/core';
 import type { Logger } from 'pino';
 import type { WebSocket } from 'ws';
 import type { ServerFrame, Topic } from './frames';
+import { inChunks } from './in-chunks';
 import { encodeFrame, sendEncoded } from './send';
-
-const SOCKET_CLOSE = { signedOut: 4401, reconnect: 1012 };
-const SOCKETS_PER_TURN = 250;
 
 /** A frame that some users get in place of everyone else's. */
 export interface Substitute {
@@ -30,7 +28,6 @@ export class Hub {
   private readonly sockets = new Map<WebSocket, Following>();
   private readonly followers = new Map<Topic, Set<WebSocket>>();
   private lastOrder = Promise.resolve();
-  private visits = 0;
 
   constructor(private readonly log: Logger) {}
 
@@ -74,20 +71,20 @@ export class Hub {
       case 'publish':
         return this.deliver(order.topic, order.frame, order.substitute);
       case 'follow':
-        return this.inChunks(this.followersOf(`user:${order.userId}`), (socket) => {
+        return inChunks(this.followersOf(`user:${order.userId}`), (socket) => {
           this.join(socket, order.topic);
         });
       case 'unfollow':
-        return this.inChunks(this.followersOf(`user:${order.userId}`), (socket) => {
+        return inChunks(this.followersOf(`user:${order.userId}`), (socket) => {
           this.leave(socket, order.topic);
           this.sockets.get(socket)?.unfollowed.add(order.topic);
         });
       case 'disconnect':
-        return this.inChunks(this.followersOf(order.topic), (socket) => {
+        return inChunks(this.followersOf(order.topic), (socket) => {
           socket.close(SOCKET_CLOSE.signedOut);
         });
       case 'reconnectAll':
-        return this.inChunks([...this.sockets.keys()], (socket) => {
+        return inChunks([...this.sockets.keys()], (socket) => {
           socket.close(SOCKET_CLOSE.reconnect);
         });
     }
@@ -97,21 +94,12 @@ export class Hub {
     const usual = encodeFrame(frame);
     const other = substitute ? encodeFrame(substitute.frame) : usual;
     const getsOther = new Set(substitute?.userIds.flatMap((id) => this.followersOf(`user:${id}`)));
-    return this.inChunks(this.followersOf(topic), (socket) => {
+    return inChunks(this.followersOf(topic), (socket) => {
       sendEncoded(socket, getsOther.has(socket) ? other : usual);
     });
   }
 
   private followersOf(topic: Topic): WebSocket[] {
     return [...(this.followers.get(topic) ?? [])];
-  }
-
-  /** One loop over thousands of sockets would hold up every request. */
-  private async inChunks(sockets: WebSocket[], visit: (socket: WebSocket) => void): Promise<void> {
-    for (const socket of sockets) {
-      visit(socket);
-      this.visits += 1;
-      if (this.visits % SOCKETS_PER_TURN === 0) await nextTurn();
-    }
   }
 }

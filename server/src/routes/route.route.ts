@@ -1,7 +1,13 @@
 import { createRoute } from '@hono/zod-openapi';
 import { deletedSchema, idParams } from '../schemas/common.schema';
-import { routeEditSchema, routeSchema, routeUploadSchema } from '../schemas/route.schema';
-import { deleteRoute, getRoute, renameRoute, uploadRoute } from '../services/route.service';
+import {
+  routeEditSchema,
+  routeSchema,
+  routeUploadSchema,
+  routeViewSchema,
+} from '../schemas/route.schema';
+import { deleteRoute, renameRoute, uploadRoute } from '../services/route.service';
+import { previewRoute, viewRoute } from '../services/shared-route.service';
 import { createRouter, jsonBody, replies, signedIn } from './router';
 
 export const routeRoutes = createRouter()
@@ -11,9 +17,19 @@ export const routeRoutes = createRouter()
       method: 'get',
       path: '/routes/{id}',
       request: { params: idParams },
-      responses: replies('The route', routeSchema),
+      responses: replies('My route, or one that was shared in a group of mine', routeViewSchema),
     }),
-    async (c) => c.json(await getRoute(c.var.backend.db, c.var.user.id, c.req.valid('param').id)),
+    async (c) => c.json(await viewRoute(c.var.backend.db, c.var.user, c.req.valid('param').id)),
+  )
+  .openapi(
+    createRoute({
+      ...signedIn,
+      method: 'get',
+      path: '/routes/{id}/preview',
+      request: { params: idParams },
+      responses: replies('My route as a group would get it, ends hidden', routeViewSchema),
+    }),
+    async (c) => c.json(await previewRoute(c.var.backend, c.var.user.id, c.req.valid('param').id)),
   )
   .openapi(
     createRoute({

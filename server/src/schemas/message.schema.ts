@@ -1,4 +1,6 @@
 import { z } from '@hono/zod-openapi';
+import { messageTextSchema } from '@wayfellow/core';
+import { idSchema } from './common.schema';
 
 const attachedRouteSchema = z.object({
   name: z.string(),
@@ -25,4 +27,42 @@ export const messageSchema = z
   })
   .openapi('Message');
 
+/** Made by the phone, so that a request which it sends again takes effect once. */
+export const clientIdSchema = z
+  .string()
+  .regex(/^[!-~]{1,64}$/, 'A client id is 1 to 64 ASCII characters, with no spaces.');
+
+export const messageDraftSchema = z
+  .object({
+    clientId: clientIdSchema,
+    text: messageTextSchema,
+    routeId: idSchema.nullish(),
+    wholeRoute: z.boolean().default(false),
+  })
+  .refine(({ text, routeId }) => text || routeId, 'A message needs some text or a route.');
+
+export interface MessageRange {
+  after?: number;
+  before?: number;
+}
+
+const seqSchema = z
+  .string()
+  .regex(/^\d{1,15}$/, 'must be a whole number')
+  .transform(Number);
+
+export const messageQuerySchema = z.object({
+  after: seqSchema.optional(),
+  before: seqSchema.optional(),
+  cursor: z
+    .string()
+    .regex(/^(after|before)_\d{1,15}$/, 'must be as the last page gave it')
+    .transform((text): MessageRange => {
+      const [side, seq] = text.split('_');
+      return side === 'after' ? { after: Number(seq) } : { before: Number(seq) };
+    })
+    .optional(),
+});
+
+export type MessageDraft = z.infer<typeof messageDraftSchema>;
 export type Message = z.infer<typeof messageSchema>;

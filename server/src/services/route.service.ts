@@ -22,7 +22,7 @@ function toRoute(row: RouteRow): Route {
   return { ...row, createdAt: row.createdAt.toISOString() };
 }
 
-async function findRoute(sql: Sql, ownerId: string, id: string): Promise<Route | undefined> {
+export async function findRoute(sql: Sql, ownerId: string, id: string): Promise<Route | undefined> {
   const row = await sql.first<RouteRow>(
     `SELECT ${ROUTE_COLUMNS} FROM routes WHERE id = ? AND owner_id = ?`,
     [id, ownerId],

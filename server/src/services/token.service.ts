@@ -24,6 +24,8 @@ export async function findUserByToken(sql: Sql, token: string): Promise<User | u
   return row && toUser(row);
 }
 
-export async function revokeToken({ db }: Backend, token: string): Promise<void> {
-  await db.run('DELETE FROM tokens WHERE token_hash = ?', [sha256(token)]);
+export async function revokeToken({ db, realtime }: Backend, token: string): Promise<void> {
+  const tokenHash = sha256(token);
+  await db.run('DELETE FROM tokens WHERE token_hash = ?', [tokenHash]);
+  realtime.disconnect(`token:${tokenHash}`);
 }

@@ -1,0 +1,13 @@
+import type { ZodError } from 'zod';
+import { Refusal } from './refusal';
+
+/** Our own rules refuse in a full sentence. Zod's stock messages need the field's name. */
+export function invalidRequest({ issues: [issue] }: ZodError): Refusal {
+  const { path = [], message = 'The request is not valid.' } = issue ?? {};
+  const standsAlone = message.endsWith('.') || path.length === 0;
+  return new Refusal(
+    400,
+    'invalid_request',
+    standsAlone ? message : `${path.join('.')}: ${message}`,
+  );
+}
