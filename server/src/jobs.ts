@@ -1,6 +1,7 @@
 import { Cron } from 'croner';
 import type { Backend } from './backend';
 import { forgetOldCodes } from './services/code.service';
+import { forgetOldPresence } from './services/presence.service';
 import { forgetOldRateLimits } from './services/rate-limit.service';
 
 interface Job {
@@ -12,6 +13,7 @@ interface Job {
 const JOBS: Job[] = [
   { pattern: '@hourly', run: forgetOldCodes },
   { pattern: '@hourly', run: forgetOldRateLimits },
+  { pattern: '@hourly', run: forgetOldPresence },
 ];
 
 /** Returns a function that stops the jobs, and waits for those that are running. */

@@ -1,6 +1,8 @@
 import { authRoutes } from './auth.route';
 import { changeRoutes } from './change.route';
+import { chatRoutes } from './chat.route';
 import { healthRoutes } from './health.route';
+import { moderationRoutes } from './moderation.route';
 import { profileRoutes } from './profile.route';
 import { routeRoutes } from './route.route';
 import { createRouter } from './router';
@@ -12,6 +14,8 @@ export const api = createRouter()
   .route('/', profileRoutes)
   .route('/', sessionRoutes)
   .route('/', routeRoutes)
+  .route('/', chatRoutes)
+  .route('/', moderationRoutes)
   .route('/', changeRoutes);
 
 /** The app's client is typed from this, so every router chains its routes. */

@@ -1,5 +1,5 @@
 import { OpenAPIHono, type z } from '@hono/zod-openapi';
-import { Refusal } from '../lib/refusal';
+import { invalidRequest } from '../lib/invalid-request';
 import { authenticate } from '../middleware/authenticate';
 import type { AppEnv } from '../middleware/env';
 import { refusalSchema } from '../schemas/common.schema';
@@ -15,15 +15,9 @@ type Replies<Schema> = {
 export function createRouter(): OpenAPIHono<AppEnv> {
   return new OpenAPIHono<AppEnv>({
     defaultHook(result) {
-      const [issue] = result.success ? [] : result.error.issues;
-      if (issue) throw new Refusal(400, 'invalid_request', describeIssue(issue));
+      if (!result.success) throw invalidRequest(result.error);
     },
   });
-}
-
-/** Our own rules refuse in a full sentence. Zod's stock messages need the field's name. */
-function describeIssue({ path, message }: z.core.$ZodIssue): string {
-  return message.endsWith('.') || path.length === 0 ? message : `${path.join('.')}: ${message}`;
 }
 
 /** Spread into a route that needs a token. Its handler then has `c.var.user`. */
