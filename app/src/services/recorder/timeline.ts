@@ -23,7 +23,7 @@ export function stateOf({ stretches, endedBy }: Timeline): RecordingProgress['st
   return stretches.at(-1)?.to === null ? 'recording' : 'paused';
 }
 
-export function timeLimitOf({ startedAt }: Timeline): number {
+function timeLimitOf({ startedAt }: Timeline): number {
   return startedAt + MAX_SESSION_MS;
 }
 
