@@ -27,6 +27,7 @@
       --muted: #62626b;
       --border: #dedee0;
       --backdrop: #00000066;
+      --overlay-shadow: 0 0 0 1px #00000014, 0 8px 24px 0 #00000024;
       --accent: #0a6fdb;
       --accent-foreground: #ffffff;
       --danger: #d12d31;
@@ -48,6 +49,7 @@
       --muted: #9f9fa9;
       --border: #323237;
       --backdrop: #000000a6;
+      --overlay-shadow: 0 0 0 1px #ffffff26, 0 8px 24px 0 #00000080;
       --accent: #0a6fdb;
       --accent-foreground: #ffffff;
       --danger: #d12d31;

@@ -1,11 +1,13 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Avatar } from './Avatar';
 import { LIMITED_TEXT_SCALE, Text } from './Text';
 
 const PODIUM_PLACES = 3;
+/** On a narrower screen, or with larger text, the name needs the avatar's room. */
+const MIN_WIDTH_FOR_AVATAR = 340;
 
 interface LeaderboardRowProps {
   /** Null for someone with no result yet. */
@@ -27,6 +29,7 @@ export function LeaderboardRow({
   trailing,
 }: LeaderboardRowProps): ReactNode {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const isOnPodium = rank !== null && rank <= PODIUM_PLACES;
   return (
     <View
@@ -44,7 +47,7 @@ export function LeaderboardRow({
         >
           {rank ?? '–'}
         </Text>
-        <Avatar name={name} size={36} />
+        {width / fontScale >= MIN_WIDTH_FOR_AVATAR && <Avatar name={name} size={36} />}
         <View className="flex-1">
           <Text numberOfLines={2} className="font-medium">
             {isMe ? t('nameOfMine', { name }) : name}

@@ -23,7 +23,7 @@ export function TabSlab({ state, navigation, insets }: BottomTabBarProps): React
   const middle = Math.ceil(buttons.length / 2);
   return (
     <View
-      className="-m-px flex-row rounded-t-3xl border border-border bg-surface px-1"
+      className="flex-row rounded-t-3xl border-t border-border bg-surface px-1"
       style={{ paddingBottom: Math.max(insets.bottom, 12) }}
     >
       <View className="flex-1 flex-row">{buttons.slice(0, middle)}</View>
