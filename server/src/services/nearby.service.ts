@@ -1,0 +1,68 @@
+import { boxesAround, type LatLng } from '@wayfellow/core';
+import type { Sql } from '../lib/database';
+import { type Page, toPage } from '../lib/page';
+import type { NearbyGroup } from '../schemas/group.schema';
+import { getGroups } from './group.service';
+
+const NEARBY_PAGE_SIZE = 20;
+/** How far past the cursor we look, until a page is full. The last one reaches the antipodes. */
+const REACHES_M = [5_000, 25_000, 100_000, 400_000, 1_500_000, 5_000_000, 20_100_000];
+/** The database's globe is 23 m smaller than ours, and we round its distances. */
+const BOX_MARGIN = 1.001;
+
+type GroupDistance = Pick<NearbyGroup, 'id' | 'distanceM'>;
+
+const BEFORE_EVERY_GROUP: GroupDistance = { distanceM: 0, id: '' };
+
+/** Public groups, nearest first. */
+export async function listNearbyGroups(
+  sql: Sql,
+  userId: string,
+  from: LatLng,
+  after = BEFORE_EVERY_GROUP,
+): Promise<Page<NearbyGroup>> {
+  let nearest: GroupDistance[] = [];
+  for (const reachM of REACHES_M) {
+    nearest = await nearestWithin(sql, from, after.distanceM + reachM, after);
+    if (nearest.length > NEARBY_PAGE_SIZE) break;
+  }
+
+  const page = toPage(nearest, (last) => `${last.distanceM}_${last.id}`, NEARBY_PAGE_SIZE);
+  const ids = page.items.map(({ id }) => id);
+  const groups = await getGroups(sql, userId, ids);
+  const items = page.items.flatMap(({ id, distanceM }) => {
+    const group = groups.find((candidate) => candidate.id === id);
+    return group ? [{ ...group, distanceM }] : [];
+  });
+  return { items, next: page.next };
+}
+
+/** Reads the index alone. A box's corners are left out, since a nearer group may lie outside it. */
+function nearestWithin(
+  sql: Sql,
+  from: LatLng,
+  radiusM: number,
+  after: GroupDistance,
+): Promise<GroupDistance[]> {
+  const boxes = boxesAround(from, radiusM * BOX_MARGIN);
+  const inBoxes = boxes.map(() => '(home_lat BETWEEN ? AND ? AND home_lng BETWEEN ? AND ?)');
+  // MySQL refuses longitude -180, which is the same meridian as 180.
+  return sql.all<GroupDistance>(
+    `SELECT id, ROUND(ST_Distance_Sphere(
+       POINT(IF(home_lng = -180, 180, home_lng), home_lat), POINT(?, ?)
+     )) AS distanceM
+     FROM mover_groups FORCE INDEX (by_place)
+     WHERE visibility = 'public' AND (${inBoxes.join(' OR ')})
+     HAVING distanceM <= ? AND (distanceM, id) > (?, ?)
+     ORDER BY distanceM, id LIMIT ?`,
+    [
+      from.lng === -180 ? 180 : from.lng,
+      from.lat,
+      ...boxes.flatMap(({ south, north, west, east }) => [south, north, west, east]),
+      radiusM,
+      after.distanceM,
+      after.id,
+      NEARBY_PAGE_SIZE + 1,
+    ],
+  );
+}
