@@ -7,6 +7,7 @@ import type { AppEnv } from './middleware/env';
 import { discardUnreadBody, limitBody } from './middleware/limit-body';
 import { logRequest } from './middleware/log-request';
 import { api } from './routes/index.route';
+import { linkRoutes } from './routes/link.route';
 import { createRouter } from './routes/router';
 
 export function createApp(
@@ -26,6 +27,7 @@ export function createApp(
   app.use(logRequest, discardUnreadBody, limitBody);
 
   app.route('/', api);
+  app.route('/', linkRoutes);
   app.openAPIRegistry.registerComponent('securitySchemes', 'token', {
     type: 'http',
     scheme: 'bearer',

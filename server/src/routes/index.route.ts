@@ -1,7 +1,10 @@
 import { authRoutes } from './auth.route';
 import { changeRoutes } from './change.route';
 import { chatRoutes } from './chat.route';
+import { groupRoutes } from './group.route';
 import { healthRoutes } from './health.route';
+import { inviteRoutes } from './invite.route';
+import { memberRoutes } from './member.route';
 import { moderationRoutes } from './moderation.route';
 import { profileRoutes } from './profile.route';
 import { routeRoutes } from './route.route';
@@ -14,6 +17,9 @@ export const api = createRouter()
   .route('/', profileRoutes)
   .route('/', sessionRoutes)
   .route('/', routeRoutes)
+  .route('/', groupRoutes)
+  .route('/', memberRoutes)
+  .route('/', inviteRoutes)
   .route('/', chatRoutes)
   .route('/', moderationRoutes)
   .route('/', changeRoutes);

@@ -12,12 +12,31 @@ export interface RateLimit {
 }
 
 /** Counts one try by `who`, and refuses once they are past the limit. All instances share the count. */
-export async function spendTry(
-  { db, settings }: Backend,
+export async function spendTry(backend: Backend, limit: RateLimit, who: string): Promise<void> {
+  try {
+    await limiterFor(backend, limit).consume(keyedHash(backend.settings.AUTH_SECRET, who));
+  } catch (outcome) {
+    throw outcome instanceof RateLimiterRes ? pastLimit(limit, outcome) : outcome;
+  }
+}
+
+/** Refuses someone who has spent all of their tries, and counts nothing. */
+export async function requireTriesLeft(
+  backend: Backend,
   limit: RateLimit,
   who: string,
 ): Promise<void> {
-  const limiter = new RateLimiterMySQL({
+  const count = await limiterFor(backend, limit).get(keyedHash(backend.settings.AUTH_SECRET, who));
+  if (count?.remainingPoints === 0) throw pastLimit(limit, count);
+}
+
+export async function forgetOldRateLimits({ db }: Backend): Promise<void> {
+  // The limiter keeps the system's time, not our clock's.
+  await db.run('DELETE FROM rate_limits WHERE expire < ?', [Date.now()]);
+}
+
+function limiterFor({ db, settings }: Backend, limit: RateLimit): RateLimiterMySQL {
+  return new RateLimiterMySQL({
     storeClient: db.pool.pool,
     storeType: 'pool',
     dbName: new URL(settings.DATABASE_URL).pathname.slice(1),
@@ -28,15 +47,8 @@ export async function spendTry(
     points: limit.tries,
     duration: limit.perSeconds,
   });
-  try {
-    await limiter.consume(keyedHash(settings.AUTH_SECRET, who));
-  } catch (outcome) {
-    if (!(outcome instanceof RateLimiterRes)) throw outcome;
-    throw new Refusal(429, 'rate_limited', `${limit.refusal} ${tryAgainIn(outcome.msBeforeNext)}`);
-  }
 }
 
-export async function forgetOldRateLimits({ db }: Backend): Promise<void> {
-  // The limiter keeps the system's time, not our clock's.
-  await db.run('DELETE FROM rate_limits WHERE expire < ?', [Date.now()]);
+function pastLimit({ refusal }: RateLimit, { msBeforeNext }: RateLimiterRes): Refusal {
+  return new Refusal(429, 'rate_limited', `${refusal} ${tryAgainIn(msBeforeNext)}`);
 }

@@ -3,6 +3,7 @@ import type { Backend } from '../backend';
 import type { Transaction } from '../lib/database';
 import { idTaken } from '../lib/refusal';
 import type { Session, SessionUpload } from '../schemas/session.schema';
+import { announceToBoards } from './leaderboard.service';
 import { nextRevision, refuseIfDeleted, rememberDeletion } from './revision.service';
 import { ownRouteId } from './route.service';
 import { measureUpload } from './session-check.service';
@@ -37,6 +38,7 @@ export async function uploadSession(
       ...summariseSession(type, measurement, weightKg),
     };
     await insertSession(tx, userId, session, upload.segments);
+    await announceToBoards(tx, backend, user, session);
     return session;
   });
 }
@@ -63,7 +65,7 @@ export function renameSession(
 /** An id that we haven't seen is remembered too, since its upload may still be on its way. */
 export function deleteSession(backend: Backend, userId: string, id: string): Promise<void> {
   return backend.db.transaction(async (tx) => {
-    await lockUser(tx, userId);
+    const user = await lockUser(tx, userId);
     const isOthers = await tx.first('SELECT 1 FROM sessions WHERE id = ? AND user_id <> ?', [
       id,
       userId,
@@ -71,7 +73,11 @@ export function deleteSession(backend: Backend, userId: string, id: string): Pro
     if (isOthers) throw idTaken('session');
 
     await rememberDeletion(tx, userId, 'session', id);
-    await tx.run('DELETE FROM sessions WHERE id = ? AND user_id = ?', [id, userId]);
+    const session = await findSession(tx, userId, id);
+    if (!session) return;
+
+    await tx.run('DELETE FROM sessions WHERE id = ?', [id]);
+    await announceToBoards(tx, backend, user, session);
   });
 }
 
