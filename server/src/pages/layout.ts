@@ -100,7 +100,7 @@ const STYLE = html`<style>
     gap: 8px;
   }
   a {
-    flex: 1 1 7rem;
+    flex: 1 1 8.5rem;
     padding: 13px 12px;
     border-radius: 99px;
     background: var(--well);
