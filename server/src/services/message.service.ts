@@ -2,15 +2,16 @@ import type { Sql } from '../lib/database';
 import { type Page, PAGE_SIZE, toPage } from '../lib/page';
 import type { Message, MessageRange } from '../schemas/message.schema';
 
-/** Its one parameter is the reader. */
-const SELECT_MESSAGES = `
-  SELECT messages.id, messages.group_id AS groupId, messages.seq, messages.client_id AS clientId,
-    messages.author_id AS authorId, users.display_name AS authorName, messages.text,
-    messages.route_id AS routeId, messages.sent_at AS sentAt, messages.hidden,
-    blocks.blocked_id IS NOT NULL AS blocked, messages.whole_route AS whole, routes.name,
-    IF(messages.whole_route, routes.distance_m, trimmed.distance_m) AS distanceM,
-    IF(messages.whole_route, trimmed.whole_thumbnail_json, trimmed.thumbnail_json) AS thumbnailJson
-  FROM messages
+const MESSAGE_COLUMNS = `
+  messages.id, messages.group_id AS groupId, messages.seq, messages.client_id AS clientId,
+  messages.author_id AS authorId, users.display_name AS authorName, messages.text,
+  messages.route_id AS routeId, messages.sent_at AS sentAt, messages.hidden,
+  blocks.blocked_id IS NOT NULL AS blocked, messages.whole_route AS whole, routes.name,
+  IF(messages.whole_route, routes.distance_m, trimmed.distance_m) AS distanceM,
+  IF(messages.whole_route, trimmed.whole_thumbnail_json, trimmed.thumbnail_json) AS thumbnailJson`;
+
+/** Their one parameter is the reader. */
+const MESSAGE_JOINS = `
   LEFT JOIN users ON users.id = messages.author_id
   LEFT JOIN blocks ON blocks.blocker_id = ? AND blocks.blocked_id = messages.author_id
   LEFT JOIN routes ON routes.id = messages.route_id
@@ -59,7 +60,7 @@ export async function findSentMessage(
   clientId: string,
 ): Promise<Message | undefined> {
   const row = await sql.first<MessageRow>(
-    `${SELECT_MESSAGES}
+    `SELECT ${MESSAGE_COLUMNS} FROM messages ${MESSAGE_JOINS}
      WHERE messages.author_id = ? AND messages.group_id = ? AND messages.client_id = ?`,
     [authorId, authorId, groupId, clientId],
   );
@@ -74,11 +75,14 @@ export async function listMessages(
   { after, before = Number.MAX_SAFE_INTEGER }: MessageRange,
 ): Promise<Page<Message>> {
   const isForward = after !== undefined;
+  const order = isForward ? 'ASC' : 'DESC';
+  // The page is cut before the joins. Otherwise MySQL may join and sort the group's whole history.
   const rows = await sql.all<MessageRow>(
-    `${SELECT_MESSAGES}
-     WHERE messages.group_id = ? AND messages.seq > ? AND messages.seq < ?
-     ORDER BY messages.seq ${isForward ? 'ASC' : 'DESC'} LIMIT ?`,
-    [readerId, groupId, after ?? 0, before, PAGE_SIZE + 1],
+    `SELECT ${MESSAGE_COLUMNS} FROM (
+       SELECT * FROM messages WHERE group_id = ? AND seq > ? AND seq < ? ORDER BY seq ${order} LIMIT ?
+     ) AS messages ${MESSAGE_JOINS}
+     ORDER BY messages.seq ${order}`,
+    [groupId, after ?? 0, before, PAGE_SIZE + 1, readerId],
   );
   return toPage(rows.map(toMessage), ({ seq }) => `${isForward ? 'after' : 'before'}_${seq}`);
 }

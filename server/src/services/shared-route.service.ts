@@ -23,9 +23,11 @@ export async function viewRoute(sql: Sql, reader: User, id: string): Promise<Rou
   const own = await findRoute(sql, reader.id, id);
   if (own) return wholeView(own);
 
+  // Starts from the route's few messages, never from the whole history of the reader's groups.
   const share = await sql.first<{ ownerId: string; whole: number }>(
     `SELECT messages.author_id AS ownerId, messages.whole_route AS whole FROM messages
-     JOIN memberships ON memberships.group_id = messages.group_id AND memberships.user_id = ?
+     STRAIGHT_JOIN memberships
+       ON memberships.group_id = messages.group_id AND memberships.user_id = ?
      WHERE messages.route_id = ? AND NOT messages.hidden
      ORDER BY messages.whole_route DESC LIMIT 1`,
     [reader.id, id],
