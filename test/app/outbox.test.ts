@@ -257,6 +257,7 @@ describe('a 401', () => {
 
   test("and the sign-in after it don't disturb a recording", async () => {
     const { mover, phone } = await uploadMeeting(faults.status(401));
+    phone.clock.advance(1000);
     await mover.start();
     phone.travel({ distanceM: 300, seconds: 100 });
 

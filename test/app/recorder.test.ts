@@ -95,6 +95,7 @@ describe('pausing', () => {
     phone.travel({ distanceM: 500, seconds: 150 });
     mover.recorder.pause();
     phone.travel({ distanceM: 800, seconds: 240 });
+    phone.clock.advance(1000);
     mover.recorder.resume();
     phone.travel({ distanceM: 500, seconds: 150 });
 
