@@ -1,0 +1,172 @@
+// A user's progress is only ever written under their lock, and no upload writes a row that other
+// members share. So a whole group can upload at once, and nobody waits.
+import { challengeProgress, type ChallengeSession, countsForChallenge } from '@wayfellow/core';
+import type { Backend } from '../backend';
+import type { Sql, Transaction } from '../lib/database';
+import type { Session } from '../schemas/session.schema';
+import type { User } from '../schemas/user.schema';
+import {
+  findTimesToBeat,
+  type StoredTerms,
+  TERMS_COLUMNS,
+  type TermsRow,
+  type TimesToBeat,
+  toTerms,
+} from './challenge-terms.service';
+
+/** Few enough that their uploads hardly notice the wait. */
+const USERS_PER_RECOUNT = 200;
+
+interface SessionRow extends Omit<ChallengeSession, 'startedAt' | 'endedAt' | 'bestEfforts'> {
+  userId: string;
+  startedAt: Date;
+  endedAt: Date;
+  bestEfforts: string;
+}
+
+/** Call it once a session has been stored or deleted. Challenges that have ended count too. */
+export async function recountChallenges(
+  tx: Transaction,
+  backend: Backend,
+  user: User,
+  session: Session,
+): Promise<void> {
+  const startedAt = new Date(session.startedAt);
+  const rows = await tx.all<TermsRow>(
+    `SELECT ${TERMS_COLUMNS} FROM challenges
+     WHERE mover_id = ? AND ends_at >= ? AND cancelled_at IS NULL
+     UNION ALL
+     SELECT ${TERMS_COLUMNS} FROM memberships JOIN challenges USING (group_id)
+     WHERE user_id = ? AND ends_at >= ? AND cancelled_at IS NULL AND ends_at >= joined_at`,
+    [user.id, startedAt, user.id, startedAt],
+  );
+
+  for (const terms of rows.map(toTerms)) {
+    if (countsForChallenge(terms, session)) await recountInside(tx, terms, user.id);
+    else if (maySetTimeToBeat(terms, session)) await recount(tx, terms, [user.id]);
+    else continue;
+    tx.afterCommit(() => announceChallenge(backend, terms));
+  }
+}
+
+/** What a new member did since a challenge began counts, though they weren't in the group yet. */
+export async function enterGroupChallenges(
+  tx: Transaction,
+  backend: Backend,
+  userId: string,
+  groupId: string,
+): Promise<void> {
+  const rows = await tx.all<TermsRow>(
+    `SELECT ${TERMS_COLUMNS} FROM challenges WHERE group_id = ? AND ends_at > ?`,
+    [groupId, new Date(backend.clock.now())],
+  );
+  for (const terms of rows.map(toTerms)) {
+    await recount(tx, terms, [userId]);
+    tx.afterCommit(() => announceChallenge(backend, terms));
+  }
+}
+
+/** Runs outside any transaction: it takes the users' locks, which come before all others. */
+export async function recountEveryone({ db }: Backend, terms: StoredTerms): Promise<void> {
+  const userIds = await participantIdsOf(db, terms);
+  for (let from = 0; from < userIds.length; from += USERS_PER_RECOUNT) {
+    const batch = userIds.slice(from, from + USERS_PER_RECOUNT);
+    await db.transaction(async (tx) => {
+      await tx.all('SELECT revision FROM users WHERE id IN (?) LOCK IN SHARE MODE', [batch]);
+      await recount(tx, terms, batch);
+    });
+  }
+}
+
+export function announceChallenge(
+  { realtime }: Backend,
+  { id, groupId, moverId }: Pick<StoredTerms, 'id' | 'groupId' | 'moverId'>,
+): void {
+  realtime.publishMerged(groupId ? `group:${groupId}` : `user:${moverId}`, {
+    type: 'challenge.progress',
+    data: { challengeId: id, groupId },
+  });
+}
+
+async function participantIdsOf(sql: Sql, terms: StoredTerms): Promise<string[]> {
+  if (terms.moverId) return [terms.moverId];
+  const members = await sql.all<{ userId: string }>(
+    'SELECT user_id AS userId FROM memberships WHERE group_id = ? AND joined_at <= ?',
+    [terms.groupId, new Date(terms.deadline)],
+  );
+  return members.map(({ userId }) => userId);
+}
+
+function maySetTimeToBeat({ kind, activityType, startAt }: StoredTerms, session: Session): boolean {
+  return kind === 'personalBest' && session.type === activityType && session.startedAt < startAt;
+}
+
+async function recount(tx: Transaction, terms: StoredTerms, userIds: string[]): Promise<void> {
+  await storeProgress(tx, terms, userIds, await findTimesToBeat(tx, terms, userIds));
+}
+
+/** Keeps the stored time to beat, which spares reading the history from before the start. */
+async function recountInside(tx: Transaction, terms: StoredTerms, userId: string): Promise<void> {
+  const stored =
+    terms.kind === 'personalBest' &&
+    (await tx.first<{ seconds: number | null }>(
+      `SELECT seconds_to_beat AS seconds FROM challenge_progress
+       WHERE challenge_id = ? AND user_id = ?`,
+      [terms.id, userId],
+    ));
+  if (stored) await storeProgress(tx, terms, [userId], new Map([[userId, stored.seconds]]));
+  else await recount(tx, terms, [userId]);
+}
+
+async function storeProgress(
+  tx: Transaction,
+  terms: StoredTerms,
+  userIds: string[],
+  timesToBeat: TimesToBeat,
+): Promise<void> {
+  const sessionsByUser = await sessionsDuring(tx, terms, userIds);
+  const rows = [...sessionsByUser].map(([userId, sessions]) => {
+    const progress = challengeProgress(terms, sessions, timesToBeat.get(userId) ?? null);
+    return [
+      terms.id,
+      userId,
+      progress.value,
+      progress.share,
+      progress.completedAt && new Date(progress.completedAt),
+      JSON.stringify(progress.weekCounts),
+      progress.secondsToBeat,
+    ];
+  });
+  await tx.run(
+    `INSERT INTO challenge_progress (
+       challenge_id, user_id, value, share, completed_at, week_counts_json, seconds_to_beat
+     ) VALUES ? ON DUPLICATE KEY UPDATE
+       value = VALUES(value), share = VALUES(share), completed_at = VALUES(completed_at),
+       week_counts_json = VALUES(week_counts_json), seconds_to_beat = VALUES(seconds_to_beat)`,
+    [rows],
+  );
+}
+
+async function sessionsDuring(
+  sql: Sql,
+  { startAt, deadline }: StoredTerms,
+  userIds: string[],
+): Promise<Map<string, ChallengeSession[]>> {
+  const rows = await sql.all<SessionRow>(
+    `SELECT user_id AS userId, type, started_at AS startedAt, ended_at AS endedAt,
+       distance_m AS distanceM, unranked_reason AS unrankedReason, best_efforts_json AS bestEfforts
+     FROM sessions FORCE INDEX (by_start) WHERE user_id IN (?) AND started_at BETWEEN ? AND ?`,
+    [userIds, new Date(startAt), new Date(deadline)],
+  );
+
+  const sessionsByUser = new Map<string, ChallengeSession[]>(userIds.map((id) => [id, []]));
+  for (const { userId, startedAt, endedAt, bestEfforts, ...figures } of rows) {
+    sessionsByUser.get(userId)?.push({
+      ...figures,
+      startedAt: startedAt.toISOString(),
+      endedAt: endedAt.toISOString(),
+      bestEfforts: JSON.parse(bestEfforts),
+    });
+  }
+  return sessionsByUser;
+}
