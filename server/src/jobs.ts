@@ -1,5 +1,6 @@
 import { Cron } from 'croner';
 import type { Backend } from './backend';
+import { settleChallenges } from './services/challenge-settle.service';
 import { forgetOldCodes } from './services/code.service';
 import { forgetOldPresence } from './services/presence.service';
 import { forgetOldRateLimits } from './services/rate-limit.service';
@@ -11,6 +12,7 @@ interface Job {
 
 // Every instance runs every job, so each must be safe to run twice at once.
 const JOBS: Job[] = [
+  { pattern: '*/5 * * * * *', run: settleChallenges },
   { pattern: '@hourly', run: forgetOldCodes },
   { pattern: '@hourly', run: forgetOldRateLimits },
   { pattern: '@hourly', run: forgetOldPresence },

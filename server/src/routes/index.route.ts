@@ -1,7 +1,9 @@
 import { authRoutes } from './auth.route';
+import { challengeRoutes } from './challenge.route';
 import { changeRoutes } from './change.route';
 import { chatRoutes } from './chat.route';
 import { groupRoutes } from './group.route';
+import { habitRoutes } from './habit.route';
 import { healthRoutes } from './health.route';
 import { inviteRoutes } from './invite.route';
 import { memberRoutes } from './member.route';
@@ -16,6 +18,8 @@ export const api = createRouter()
   .route('/', authRoutes)
   .route('/', profileRoutes)
   .route('/', sessionRoutes)
+  .route('/', habitRoutes)
+  .route('/', challengeRoutes)
   .route('/', routeRoutes)
   .route('/', groupRoutes)
   .route('/', memberRoutes)

@@ -1,4 +1,5 @@
 import { z } from '@hono/zod-openapi';
+import { stepDaySchema } from './habit.schema';
 import { routeSchema } from './route.schema';
 import { sessionSchema } from './session.schema';
 
@@ -10,6 +11,7 @@ export const changeSchema = z
     z.object({ kind: z.literal('sessionDeleted'), revision, id: z.string() }),
     z.object({ kind: z.literal('route'), revision, route: routeSchema }),
     z.object({ kind: z.literal('routeDeleted'), revision, id: z.string() }),
+    z.object({ kind: z.literal('stepDay'), revision, stepDay: stepDaySchema }),
   ])
   .openapi('Change');
 

@@ -4,10 +4,11 @@ import type { Change } from '../schemas/change.schema';
 import { deletionChanges, latestRevision } from './revision.service';
 import { routeChanges } from './route.service';
 import { sessionChanges } from './session.service';
+import { stepChanges } from './step.service';
 
 const REVISIONS_PER_PAGE = 200;
 
-const SOURCES = [sessionChanges, routeChanges, deletionChanges];
+const SOURCES = [sessionChanges, routeChanges, stepChanges, deletionChanges];
 
 /**
  * Every revision up to the latest is already committed, so reading no further than that can't

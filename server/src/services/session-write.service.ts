@@ -3,6 +3,8 @@ import type { Backend } from '../backend';
 import type { Transaction } from '../lib/database';
 import { idTaken } from '../lib/refusal';
 import type { Session, SessionUpload } from '../schemas/session.schema';
+import { awardSessionBadges } from './badge-award.service';
+import { recountChallenges } from './challenge-progress.service';
 import { announceToBoards } from './leaderboard.service';
 import { nextRevision, refuseIfDeleted, rememberDeletion } from './revision.service';
 import { ownRouteId } from './route.service';
@@ -38,6 +40,8 @@ export async function uploadSession(
       ...summariseSession(type, measurement, weightKg),
     };
     await insertSession(tx, userId, session, upload.segments);
+    await awardSessionBadges(tx, backend, user, session);
+    await recountChallenges(tx, backend, user, session);
     await announceToBoards(tx, backend, user, session);
     return session;
   });
