@@ -1,6 +1,9 @@
-@import 'tailwindcss';
+@import 'tailwindcss/theme.css' layer(theme);
+@import 'tailwindcss/preflight.css' layer(base);
 @import 'uniwind';
 @import 'heroui-native/styles';
+/* Last and in no layer, so that a utility overrides heroui-native's own classes. */
+@import 'tailwindcss/utilities.css';
 
 @source './src';
 

@@ -33,7 +33,7 @@ export function FormField<Typed extends FieldValues, Parsed>({
         onBlur={onBlur}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
         className={clsx(
-          'rounded-2xl border-2 bg-default px-3.5 font-normal text-[16px] text-foreground outline-none',
+          'rounded-2xl border-2 bg-default px-3.5 font-normal text-[16px] text-foreground outline-0',
           error ? 'border-danger-ink' : 'border-transparent focus:border-accent-ink',
           inputProps.multiline ? 'min-h-28 py-3' : 'min-h-13',
         )}

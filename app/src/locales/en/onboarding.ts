@@ -59,7 +59,7 @@ export const onboarding = {
   again: {
     title: 'Sign in again',
     noticeTitle: 'Syncing is on hold',
-    notice: 'Your sign-in has ended. You can keep recording, and nothing is lost.',
+    notice: 'Your sign-in has ended. Recording still works, and nothing is lost.',
     headline: 'Welcome back',
     message: 'We’ll send a code to {{contact}}. Anything waiting will sync once you’re in.',
   },

@@ -33,7 +33,7 @@ export function CodeInput({ label, value, isInvalid, onChange }: CodeInputProps)
           <View
             key={slot}
             className={clsx(
-              'h-16 flex-1 items-center justify-center rounded-2xl border-2 bg-default',
+              'h-16 flex-1 items-center justify-center rounded-xl border-2 bg-default',
               borderOf(slot),
             )}
           >
