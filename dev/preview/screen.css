@@ -1,8 +1,5 @@
 @import '../../app/global.css';
 
-/* On a phone a utility beats heroui-native's own classes. A browser needs it unlayered for that. */
-@import 'tailwindcss/utilities.css';
-
 * {
   scrollbar-width: none;
 }
@@ -20,4 +17,11 @@ div[style*='safe-area-inset-top'] {
 
 .pointer-events-box-none > * {
   pointer-events: auto;
+}
+
+/* In a browser, Reanimated pins a view once it has entered, which throws a centred dialog off. */
+[style*='REA-ENTERING']:has([role='dialog']) {
+  position: static !important;
+  width: auto !important;
+  height: auto !important;
 }

@@ -2,11 +2,13 @@ import type { Backend } from '@wayfellow/server/backend';
 import type { SimulatedClock } from '../stand-ins/clock';
 import { seedAccounts } from './accounts.seed';
 import { Demo } from './demo';
+import { seedGroups } from './groups.seed';
 import { seedSessions } from './sessions.seed';
 
 // prettier-ignore
 const SEEDS: ((demo: Demo) => Promise<void>)[] = [
   seedAccounts,
+  seedGroups,
   seedSessions,
 ];
 
