@@ -3,34 +3,37 @@ import { useWindowDimensions, View } from 'react-native';
 import type { Quantity } from '@/lib/format-quantities';
 import { useSize } from '@/lib/useSize';
 import { LIMITED_TEXT_SCALE, Text } from './Text';
-import type { Tone } from './tone';
 
-/** The mean width of a character of Inter's bold, tabular figures, as a share of the font size. */
-const CHARACTER_WIDTH = 0.6;
-const UNIT_SCALE = 0.5;
+// Widths in Inter's bold, tabular figures, as shares of the font size.
+const DIGIT_WIDTH = 0.67;
+const SEPARATOR_WIDTH = 0.34;
+const UNIT_LETTER_WIDTH = 0.29;
+const UNIT_GAP = 4;
+
+const UNIT_SCALE = 0.45;
 const MAX_UNIT_SIZE = 28;
+const LINE_HEIGHT = 1.15;
 
 interface FigureProps {
   label: string;
+  /** Shown in place of a label that wouldn't fit. A screen reader still says the label. */
+  shortLabel?: string;
   quantity: Quantity;
   /** The font size, where there is room for it. */
   size: number;
-  tone?: Tone;
 }
 
 /**
  * A big number with its unit and label, for a row of them. The number and its unit shrink together
  * to fit on one line, and only when a digit is added, so a ticking figure holds still.
  */
-export function Figure({ label, quantity, size, tone }: FigureProps): ReactNode {
-  const { value, unit, spoken } = quantity;
+export function Figure({ label, shortLabel = label, quantity, size }: FigureProps): ReactNode {
+  const { value, unit, spoken, isUnknown } = quantity;
   const { fontScale } = useWindowDimensions();
   const [box, onLayout] = useSize();
 
-  const characters = value.length + (unit ? (unit.length + 1) * UNIT_SCALE : 0);
-  const fittingSize = box ? box.width / (characters * CHARACTER_WIDTH) : size;
-  const fontSize = Math.floor(Math.min(size * fontScale, fittingSize));
-  const lineHeight = Math.ceil(Math.max(size, fontSize) * 1.15);
+  const fullSize = size * Math.min(fontScale, LIMITED_TEXT_SCALE);
+  const fontSize = box ? Math.min(fullSize, sizeToFit(quantity, box.width)) : fullSize;
   const unitSize = Math.min(fontSize * UNIT_SCALE, MAX_UNIT_SIZE);
 
   return (
@@ -40,29 +43,41 @@ export function Figure({ label, quantity, size, tone }: FigureProps): ReactNode 
       className="flex-1 items-center"
       onLayout={onLayout}
     >
-      <Text
-        variant="hero"
-        tone={tone}
-        numberOfLines={1}
-        allowFontScaling={false}
-        className="tabular-nums"
-        style={{ fontSize, lineHeight, letterSpacing: -0.025 * fontSize }}
-      >
-        {value}
-        {unit !== '' && (
+      <View className="justify-end" style={{ height: fullSize * LINE_HEIGHT }}>
+        <View className="flex-row items-baseline" style={{ gap: UNIT_GAP }}>
           <Text
-            variant="strong"
-            tone="muted"
+            variant="hero"
+            tone={isUnknown ? 'muted' : 'default'}
             allowFontScaling={false}
-            style={{ fontSize: unitSize, lineHeight, letterSpacing: 0 }}
+            className={isUnknown ? 'font-normal tracking-wider' : undefined}
+            style={{ fontSize, lineHeight: fontSize * LINE_HEIGHT, fontVariant: ['tabular-nums'] }}
           >
-            {` ${unit}`}
+            {value}
           </Text>
-        )}
-      </Text>
+          {unit !== '' && (
+            <Text
+              variant="strong"
+              tone="muted"
+              allowFontScaling={false}
+              style={{ fontSize: unitSize, lineHeight: unitSize * LINE_HEIGHT }}
+            >
+              {unit}
+            </Text>
+          )}
+        </View>
+      </View>
       <Text variant="label" className="text-center" maxFontSizeMultiplier={LIMITED_TEXT_SCALE}>
-        {label}
+        {shortLabel}
       </Text>
     </View>
   );
+}
+
+function sizeToFit({ value, unit }: Quantity, width: number): number {
+  const separators = value.match(/[\s.,:]/g)?.length ?? 0;
+  const widthPerPoint =
+    (value.length - separators) * DIGIT_WIDTH +
+    separators * SEPARATOR_WIDTH +
+    unit.length * UNIT_LETTER_WIDTH;
+  return Math.floor((width - UNIT_GAP) / widthPerPoint);
 }

@@ -63,7 +63,7 @@ export function SessionRow({ session }: { session: SavedSession }): ReactNode {
         </View>
       </Pressable>
       {session.syncState !== 'synced' && (
-        <View className="px-3 pb-3">
+        <View className={session.syncState === 'failed' ? 'px-3 pb-3' : '-mt-1 pr-3 pb-3 pl-22'}>
           <SyncBadge item={session} onRetry={() => sessions.retrySync(session.id)} />
         </View>
       )}

@@ -20,6 +20,8 @@ export interface Quantity {
   text: string;
   /** "5.02 kilometres", for a screen reader. */
   spoken: string;
+  /** The value is a placeholder. */
+  isUnknown?: boolean;
 }
 
 export interface QuantityFormats {
@@ -42,6 +44,8 @@ export interface QuantityFormats {
 type Measure = 'distance' | 'pace' | 'speed' | 'height' | 'energy';
 
 const SPEED_PLACEHOLDER = '–.–';
+/** From this many kilometres, miles or hours, a total drops its tenths or its minutes. */
+const LARGE_TOTAL = 100;
 
 // These follow the device's locale. They are slow to build, so each is built once.
 const whole = new Intl.NumberFormat(undefined, { maximumFractionDigits: 0 });
@@ -68,7 +72,7 @@ export function quantityFormats(t: TFunction<'units'>, units: Units): QuantityFo
   }
 
   function unknown(measure: Measure, placeholder: string): Quantity {
-    return { ...quantity(measure, placeholder), spoken: t('unknown') };
+    return { ...quantity(measure, placeholder), spoken: t('unknown'), isUnknown: true };
   }
 
   function pace(speedMps: number | null): Quantity {
@@ -83,8 +87,10 @@ export function quantityFormats(t: TFunction<'units'>, units: Units): QuantityFo
 
   return {
     distance: (distanceM) => quantity('distance', hundredths.format(distanceIn(units, distanceM))),
-    roundDistance: (distanceM) =>
-      quantity('distance', upToTenths.format(distanceIn(units, distanceM))),
+    roundDistance(distanceM) {
+      const distance = distanceIn(units, distanceM);
+      return quantity('distance', (distance < LARGE_TOTAL ? upToTenths : whole).format(distance));
+    },
     tempo: (type, speedMps) => (tempoKindOf(type) === 'speed' ? speed(speedMps) : pace(speedMps)),
     // Just below sea level rounds to -0, which Intl would print with its sign.
     climb: (heightM) => quantity('height', whole.format(Math.round(heightIn(units, heightM)) || 0)),
@@ -97,6 +103,7 @@ export function quantityFormats(t: TFunction<'units'>, units: Units): QuantityFo
       const allMinutes = Math.round(seconds / 60);
       const hours = Math.floor(allMinutes / 60);
       const minutes = allMinutes % 60;
+      if (hours >= LARGE_TOTAL) return t('hours', { hours: whole.format(hours) });
       return hours > 0 ? t('hoursAndMinutes', { hours, minutes }) : t('minutes', { minutes });
     },
     count: (count) => whole.format(count),

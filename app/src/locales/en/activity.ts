@@ -26,7 +26,9 @@ export const activity = {
     movingTime: 'Moving time',
     current: { pace: 'Current pace', speed: 'Current speed' },
     average: { pace: 'Average pace', speed: 'Average speed' },
+    averageInShort: { pace: 'Avg pace', speed: 'Avg speed' },
     calories: 'Calories (estimate)',
+    estimate: 'Estimate',
     climb: 'Climb',
   },
   unranked: {

@@ -17,6 +17,7 @@ export const units = {
   },
   unknown: 'not known yet',
   minutes: '{{minutes}} min',
+  hours: '{{hours}}h',
   hoursAndMinutes: '{{hours}}h {{minutes}}m',
   yesterday: 'Yesterday',
   today: 'Today',

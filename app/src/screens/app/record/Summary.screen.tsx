@@ -60,6 +60,10 @@ function Summary({ recording }: { recording: Recording }): ReactNode {
     };
   });
 
+  function goHome(): void {
+    navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
+  }
+
   const form = useForm({ resolver: zodResolver(summarySchema), defaultValues: { title: '' } });
   const { submit, isSubmitting, failure } = useSubmit(form, ({ title }) => {
     recorder.save(title);
@@ -76,10 +80,6 @@ function Summary({ recording }: { recording: Recording }): ReactNode {
     if (!isConfirmed) return;
     recorder.discard();
     goHome();
-  }
-
-  function goHome(): void {
-    navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
   }
 
   const footer = (
@@ -134,8 +134,8 @@ function Summary({ recording }: { recording: Recording }): ReactNode {
           })}
         />
       )}
+      <MapCard lines={lines} className="min-h-40 flex-1" />
       <SessionOverview type={type} figures={figures} />
-      <MapCard lines={lines} className="min-h-48 flex-1" />
     </FormPage>
   );
 }

@@ -36,7 +36,7 @@ export function ChartFrame({
           <AxisLabel text={right} />
         </View>
       </View>
-      <View className="justify-between" style={{ height: PLOT_HEIGHT }}>
+      <View className="min-w-9 justify-between" style={{ height: PLOT_HEIGHT }}>
         <AxisLabel text={top} className="-mt-2" />
         <AxisLabel text={bottom} className="-mb-2" />
       </View>

@@ -1,4 +1,3 @@
-import { useThemeColor } from 'heroui-native/hooks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -22,7 +21,6 @@ export function WeekBars({ weeks, pickedIndex, onPick }: WeekBarsProps): ReactNo
   const { t } = useTranslation('history');
   const format = useFormat();
   const accent = useToneColor('accent');
-  const [muted, border] = useThemeColor(['muted', 'border']);
   const [size, onLayout] = useSize();
 
   const longestM = Math.max(1, ...weeks.map(({ distanceM }) => distanceM));
@@ -30,14 +28,11 @@ export function WeekBars({ weeks, pickedIndex, onPick }: WeekBarsProps): ReactNo
   const slotWidth = (size?.width ?? 0) / weeks.length;
   const gap = slotWidth * (1 - BAR_SHARE_OF_SLOT);
 
-  const bars = weeks.map(({ distanceM }, index) => {
-    const restingColor = distanceM > 0 ? muted : border;
-    return {
-      value: Math.max(distanceM, longestM * STUB_SHARE_OF_HEIGHT),
-      frontColor: index === pickedIndex ? accent : restingColor,
-      onPress: () => onPick(index),
-    };
-  });
+  const bars = weeks.map(({ distanceM }, index) => ({
+    value: Math.max(distanceM, longestM * STUB_SHARE_OF_HEIGHT),
+    barStyle: { opacity: index === pickedIndex ? 1 : 0.45 },
+    onPress: () => onPick(index),
+  }));
 
   return (
     <ChartFrame
@@ -51,6 +46,7 @@ export function WeekBars({ weeks, pickedIndex, onPick }: WeekBarsProps): ReactNo
         {size && (
           <BarChart
             data={bars}
+            frontColor={accent}
             maxValue={longestM}
             width={size.width}
             height={PLOT_HEIGHT}

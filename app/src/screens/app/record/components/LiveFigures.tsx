@@ -42,10 +42,16 @@ export function LiveFigures({ recording }: { recording: Recording }): ReactNode 
         <Figure
           size={third}
           label={t(`figure.average.${tempoKind}`)}
+          shortLabel={t(`figure.averageInShort.${tempoKind}`)}
           quantity={format.tempo(type, averageSpeedMps(recording))}
         />
         <Figure size={third} label={t('figure.climb')} quantity={format.climb(elevGainM)} />
-        <Figure size={third} label={t('figure.calories')} quantity={format.calories(calories)} />
+        <Figure
+          size={third}
+          label={t('figure.calories')}
+          shortLabel={t('figure.estimate')}
+          quantity={format.calories(calories)}
+        />
       </View>
     </View>
   );
