@@ -11,6 +11,7 @@ const UNIT_LETTER_WIDTH = 0.29;
 const UNIT_GAP = 4;
 
 const UNIT_SCALE = 0.45;
+const MIN_UNIT_SIZE = 12;
 const MAX_UNIT_SIZE = 28;
 const LINE_HEIGHT = 1.15;
 
@@ -34,7 +35,7 @@ export function Figure({ label, shortLabel = label, quantity, size }: FigureProp
 
   const fullSize = size * Math.min(fontScale, LIMITED_TEXT_SCALE);
   const fontSize = box ? Math.min(fullSize, sizeToFit(quantity, box.width)) : fullSize;
-  const unitSize = Math.min(fontSize * UNIT_SCALE, MAX_UNIT_SIZE);
+  const unitSize = Math.min(Math.max(fontSize * UNIT_SCALE, MIN_UNIT_SIZE), MAX_UNIT_SIZE);
 
   return (
     <View

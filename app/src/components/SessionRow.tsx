@@ -53,7 +53,7 @@ export function SessionRow({ session }: { session: SavedSession }): ReactNode {
           <Text variant="strong" numberOfLines={2}>
             {name}
           </Text>
-          <View className="flex-row flex-wrap gap-x-3">
+          <View className="flex-row flex-wrap gap-x-2.5">
             <Text variant="detail" tone="default" className="font-semibold">
               {distance.text}
             </Text>

@@ -36,15 +36,17 @@ export interface QuantityFormats {
   calories(kilocalories: number): Quantity;
   /** "1:05:00" */
   clock(seconds: number): Quantity;
+  /** "16.9 h", for totals. */
+  hours(seconds: number): Quantity;
   /** "1h 5m" */
   duration(seconds: number): string;
   count(count: number): string;
 }
 
-type Measure = 'distance' | 'pace' | 'speed' | 'height' | 'energy';
+type Measure = 'distance' | 'pace' | 'speed' | 'height' | 'energy' | 'time';
 
 const SPEED_PLACEHOLDER = '–.–';
-/** From this many kilometres, miles or hours, a total drops its tenths or its minutes. */
+/** From this many kilometres, miles or hours, a total drops its tenths. */
 const LARGE_TOTAL = 100;
 
 // These follow the device's locale. They are slow to build, so each is built once.
@@ -64,11 +66,19 @@ export function tempoKindOf(type: ActivityType): 'pace' | 'speed' {
   return type === 'ride' ? 'speed' : 'pace';
 }
 
+export function unitless(value: string): Quantity {
+  return { value, unit: '', text: value, spoken: value };
+}
+
 export function quantityFormats(t: TFunction<'units'>, units: Units): QuantityFormats {
   function quantity(measure: Measure, value: string): Quantity {
     const unit = t(`${units}.${measure}.symbol`);
     const spoken = t(`${units}.${measure}.spoken`, { value });
     return { value, unit, text: `${value} ${unit}`, spoken };
+  }
+
+  function total(measure: Measure, amount: number): Quantity {
+    return quantity(measure, (amount < LARGE_TOTAL ? upToTenths : whole).format(amount));
   }
 
   function unknown(measure: Measure, placeholder: string): Quantity {
@@ -87,23 +97,17 @@ export function quantityFormats(t: TFunction<'units'>, units: Units): QuantityFo
 
   return {
     distance: (distanceM) => quantity('distance', hundredths.format(distanceIn(units, distanceM))),
-    roundDistance(distanceM) {
-      const distance = distanceIn(units, distanceM);
-      return quantity('distance', (distance < LARGE_TOTAL ? upToTenths : whole).format(distance));
-    },
+    roundDistance: (distanceM) => total('distance', distanceIn(units, distanceM)),
+    hours: (seconds) => total('time', seconds / 3600),
     tempo: (type, speedMps) => (tempoKindOf(type) === 'speed' ? speed(speedMps) : pace(speedMps)),
     // Just below sea level rounds to -0, which Intl would print with its sign.
     climb: (heightM) => quantity('height', whole.format(Math.round(heightIn(units, heightM)) || 0)),
     calories: (kilocalories) => quantity('energy', whole.format(kilocalories)),
-    clock(seconds) {
-      const value = durationText(seconds);
-      return { value, unit: '', text: value, spoken: value };
-    },
+    clock: (seconds) => unitless(durationText(seconds)),
     duration(seconds) {
       const allMinutes = Math.round(seconds / 60);
       const hours = Math.floor(allMinutes / 60);
       const minutes = allMinutes % 60;
-      if (hours >= LARGE_TOTAL) return t('hours', { hours: whole.format(hours) });
       return hours > 0 ? t('hoursAndMinutes', { hours, minutes }) : t('minutes', { minutes });
     },
     count: (count) => whole.format(count),

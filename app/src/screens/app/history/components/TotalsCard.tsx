@@ -1,8 +1,10 @@
 import type { ActivityType } from '@wayfellow/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Card } from '@/components/Card';
-import { Overview } from '@/components/Overview';
+import { Figure } from '@/components/Figure';
+import { unitless } from '@/lib/format-quantities';
 import { useFormat } from '@/lib/useFormat';
 import { useSessionTotals } from '@/stores/sessions.store';
 
@@ -12,13 +14,11 @@ export function TotalsCard({ type }: { type: ActivityType | null }): ReactNode {
   const { count, distanceM, movingSeconds } = useSessionTotals(type);
   return (
     <Card title={t('total.title')}>
-      <Overview
-        columns={[
-          { label: t('total.distance'), value: format.roundDistance(distanceM).text },
-          { label: t('total.sessions'), value: format.count(count) },
-          { label: t('total.time'), value: format.duration(movingSeconds) },
-        ]}
-      />
+      <View className="flex-row gap-3">
+        <Figure size={24} label={t('total.distance')} quantity={format.roundDistance(distanceM)} />
+        <Figure size={24} label={t('total.sessions')} quantity={unitless(format.count(count))} />
+        <Figure size={24} label={t('total.time')} quantity={format.hours(movingSeconds)} />
+      </View>
     </Card>
   );
 }
