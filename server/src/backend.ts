@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import type { Settings } from './config/settings.config';
 import type { Database } from './lib/database';
+import type { Turns } from './lib/turns';
 import type { Realtime } from './realtime/realtime';
 import type { MailSender } from './senders/mail.sender';
 import type { PushSender } from './senders/push.sender';
@@ -27,4 +28,5 @@ export interface ServerParts {
 export interface Backend extends ServerParts {
   db: Database;
   realtime: Realtime;
+  chatTurns: Turns;
 }

@@ -33,7 +33,17 @@ export async function sendMessage(
   draft: MessageDraft,
 ): Promise<Message> {
   await spendTry(backend, MESSAGES_FROM_USER, authorId);
+  // Waiting here, and not on the chat's row, keeps a busy group from holding every connection.
+  // It also keeps frames in order, since the replies to two commits can overtake each other.
+  return backend.chatTurns.take(groupId, () => commitMessage(backend, authorId, groupId, draft));
+}
 
+function commitMessage(
+  backend: Backend,
+  authorId: string,
+  groupId: string,
+  draft: MessageDraft,
+): Promise<Message> {
   return backend.db.transaction(async (tx) => {
     const author = await lockUser(tx, authorId);
     const existing = await findSentMessage(tx, authorId, groupId, draft.clientId);
@@ -55,7 +65,7 @@ export async function sendMessage(
   });
 }
 
-/** The group's other senders wait from here until the commit, so it comes last. */
+/** Senders on other instances wait from here until the commit, so it comes last. */
 async function insertMessage(
   tx: Transaction,
   authorId: string,
