@@ -5,7 +5,8 @@ export interface Push {
   /** What a tap on the notification opens. */
   data:
     | { type: 'message'; groupId: string }
-    | { type: 'challenge'; groupId: string; challengeId: string };
+    | { type: 'challenge'; groupId: string; challengeId: string }
+    | { type: 'event'; eventId: string };
 }
 
 export interface PushSender {
