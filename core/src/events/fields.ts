@@ -1,0 +1,36 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import * as z from 'zod';
+import { lineOfText } from '../input/text';
+
+export const MAX_EVENT_NAME_LENGTH = 60;
+export const MAX_DISQUALIFICATION_REASON_LENGTH = 200;
+
+const MIN_EVENT_NAME_LENGTH = 3;
+const MIN_EVENT_M = 100;
+const MAX_EVENT_M = 400_000;
+const MAX_LIVE_DAYS = 31;
+
+export const eventNameSchema = lineOfText('Name', MIN_EVENT_NAME_LENGTH, MAX_EVENT_NAME_LENGTH);
+
+export const eventDistanceSchema = z
+  .number(`Enter a distance from ${MIN_EVENT_M} m to ${MAX_EVENT_M / 1000} km.`)
+  .min(MIN_EVENT_M)
+  .max(MAX_EVENT_M);
+
+export const disqualificationReasonSchema = lineOfText(
+  'Reason',
+  1,
+  MAX_DISQUALIFICATION_REASON_LENGTH,
+);
+
+export const liveWindowSchema = z
+  .object({ liveStart: z.date(), liveEnd: z.date() })
+  .refine(({ liveStart, liveEnd }) => liveEnd > liveStart, {
+    path: ['liveEnd'],
+    error: 'The live window must end after it starts.',
+  })
+  .refine(
+    ({ liveStart, liveEnd }) =>
+      liveEnd.getTime() - liveStart.getTime() <= MAX_LIVE_DAYS * millisecondsInDay,
+    { path: ['liveEnd'], error: `The live window can last ${MAX_LIVE_DAYS} days at most.` },
+  );

@@ -1,0 +1,35 @@
+import type { Backend } from '../backend';
+import { sendPush } from './push.service';
+
+export function tellEventWatchers({ realtime }: Backend, eventId: string): void {
+  realtime.publishMerged(`event:${eventId}`, { type: 'event.leaderboard', data: { eventId } });
+}
+
+export async function announceLiveEvents(backend: Backend): Promise<void> {
+  const now = new Date(backend.clock.now());
+  const events = await backend.db.all<{ id: string; name: string }>(
+    `SELECT id, name FROM events
+     WHERE published = TRUE AND live_end > ? AND live_start <= ? AND NOT announced`,
+    [now, now],
+  );
+  for (const { id, name } of events) await announce(backend, id, name);
+}
+
+async function announce(backend: Backend, eventId: string, name: string): Promise<void> {
+  const { db } = backend;
+  // The row changes for one instance only, however many try.
+  const isFirst = await db.run('UPDATE events SET announced = TRUE WHERE id = ?', [eventId]);
+  if (!isFirst) return;
+
+  const entrants = await db.all<{ id: string }>(
+    'SELECT user_id AS id FROM registrations WHERE event_id = ?',
+    [eventId],
+  );
+  tellEventWatchers(backend, eventId);
+  await sendPush(backend, {
+    userIds: entrants.map(({ id }) => id),
+    title: name,
+    body: 'The event is live. Start when you are ready.',
+    data: { type: 'event', eventId },
+  });
+}

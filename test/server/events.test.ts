@@ -1,0 +1,260 @@
+import { announceLiveEvents } from '@wayfellow/server/services/event-news.service';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { SimulatedClock } from '../../dev/stand-ins/clock';
+import {
+  draftEvent,
+  eventFields,
+  liveEvent,
+  moveClockTo,
+  openEvent,
+  signUpOrganiser,
+} from '../support/events';
+import { startTestServer } from '../support/server';
+import { suiteServer } from '../support/suite-server';
+
+const server = await suiteServer({ clock: new SimulatedClock({ speed: 0 }) });
+const nowText = () => new Date(server.clock.now()).toISOString();
+
+async function listsHolding(event, user) {
+  const holding = [];
+  for (const list of ['current', 'upcoming', 'live', 'finished', 'entered', 'organised']) {
+    const { body } = await user.get(`/events?list=${list}`);
+    if (body.items.some(({ id }) => id === event.id)) holding.push(list);
+  }
+  return holding;
+}
+
+describe('lists', () => {
+  test("a draft is only in its organiser's own list", async () => {
+    const event = await draftEvent(server);
+    expect(await listsHolding(event, event.organiser)).toEqual(['organised']);
+    expect(await listsHolding(event, await signUpOrganiser(server))).toEqual([]);
+  });
+
+  test('an event moves from list to list with the clock', async () => {
+    const event = await openEvent(server);
+    const ana = await event.enter();
+    expect(await listsHolding(event, ana)).toEqual(['current', 'upcoming', 'entered']);
+    moveClockTo(server, event.liveStart);
+    expect(await listsHolding(event, ana)).toEqual(['current', 'live', 'entered']);
+    moveClockTo(server, event.liveEnd);
+    expect(await listsHolding(event, ana)).toEqual(['finished', 'entered']);
+  });
+
+  test.each(['upcoming', 'organised'])('paging the %s list gives each event once', async (list) => {
+    await server.db.run('DELETE FROM events');
+    const olga = await signUpOrganiser(server);
+    await Promise.all(Array.from({ length: 52 }, () => olga.post('/events', eventFields(server))));
+    await server.db.run('UPDATE events SET published = TRUE');
+
+    const { body: first } = await olga.get(`/events?list=${list}`);
+    const { body: second } = await olga.get(`/events?list=${list}&cursor=${first.next}`);
+    expect(second).toMatchObject({ items: { length: 2 }, next: null });
+    expect(new Set([...first.items, ...second.items].map(({ id }) => id)).size).toBe(52);
+  });
+});
+
+describe('drafts', () => {
+  test('only an organiser creates an event', async () => {
+    const ana = await server.signUp();
+    expect((await ana.post('/events', eventFields(server))).status).toBe(403);
+  });
+
+  test('a window that ends before it starts gets a clear message', async () => {
+    const olga = await signUpOrganiser(server);
+    const { body } = await olga.post('/events', eventFields(server, { liveEnd: nowText() }));
+    expect(body.error.message).toBe('The live window must end after it starts.');
+  });
+
+  test('an edit of one end of the window is checked against the other', async () => {
+    const { organiser, path } = await draftEvent(server);
+    const { body } = await organiser.patch(path, { liveEnd: nowText() });
+    expect(body.error.message).toBe('The live window must end after it starts.');
+  });
+
+  test('an edit keeps the other fields', async () => {
+    const { organiser, path } = await draftEvent(server);
+    const { body } = await organiser.patch(path, { distanceM: 5000 });
+    expect(body).toMatchObject({ ...eventFields(server), distanceM: 5000, state: 'draft' });
+  });
+
+  test('a deleted draft is gone', async () => {
+    const { organiser, path } = await draftEvent(server);
+    await organiser.delete(path);
+    expect((await organiser.get(path)).status).toBe(404);
+  });
+
+  test('a draft never goes live', async () => {
+    const event = await draftEvent(server);
+    moveClockTo(server, event.liveStart);
+    expect((await event.seenBy(event.organiser)).state).toBe('draft');
+  });
+
+  test.each([
+    ['get', ''],
+    ['get', '/leaderboard'],
+    ['put', '/registration'],
+    ['delete', '/registration'],
+    ['delete', ''],
+  ])("another organiser's %s of a draft%s finds nothing", async (method, rest) => {
+    const { path } = await draftEvent(server);
+    const rival = await signUpOrganiser(server);
+    expect((await rival[method](path + rest)).status).toBe(404);
+  });
+
+  test.each(['patch', 'delete'])('a published event refuses a %s', async (method) => {
+    const { organiser, path } = await openEvent(server);
+    expect((await organiser[method](path, { distanceM: 5000 })).body.error.code).toBe('not_draft');
+  });
+});
+
+describe('registration', () => {
+  test('registering twice makes one entrant', async () => {
+    const event = await openEvent(server);
+    const ana = await event.enter();
+    const { body } = await ana.put(`${event.path}/registration`);
+    expect(body).toMatchObject({ entrantCount: 1, registration: { registeredAt: nowText() } });
+  });
+
+  test('the organiser closes it', async () => {
+    const { organiser, path } = await openEvent(server);
+    await organiser.patch(path, { registrationOpen: false });
+    const { body } = await (await server.signUp()).put(`${path}/registration`);
+    expect(body.error.code).toBe('registration_closed');
+  });
+
+  test('it closes by itself at the start', async () => {
+    const { liveStart, path } = await openEvent(server);
+    moveClockTo(server, liveStart);
+    const { body } = await (await server.signUp()).put(`${path}/registration`);
+    expect(body.error.code).toBe('registration_closed');
+  });
+
+  test("it can't be opened again after the start", async () => {
+    const { event } = await liveEvent(server);
+    const { body } = await event.organiser.patch(event.path, { registrationOpen: true });
+    expect(body.error.code).toBe('start_passed');
+  });
+
+  test.each([
+    ['put', 'registration'],
+    ['get', 'leaderboard'],
+  ])("an unverified user can't %s the %s", async (method, part) => {
+    const { path } = await openEvent(server);
+    const ana = await server.signUp();
+    await server.db.run('UPDATE users SET verified = FALSE WHERE id = ?', [ana.id]);
+    expect((await ana[method](`${path}/${part}`)).body.error.code).toBe('not_verified');
+  });
+
+  test('withdrawing takes the result off the board', async () => {
+    const { event, ana } = await liveEvent(server);
+    await event.run(ana);
+    expect((await ana.delete(`${event.path}/registration`)).body.registration).toBeNull();
+    expect((await event.board()).items).toEqual([]);
+  });
+
+  test('nobody withdraws from a finished event', async () => {
+    const { event, ana } = await liveEvent(server);
+    moveClockTo(server, event.liveEnd);
+    expect((await ana.delete(`${event.path}/registration`)).body.error.code).toBe('event_finished');
+  });
+});
+
+describe('managing', () => {
+  test('starting now opens the window and closes registration', async () => {
+    const { organiser, path } = await openEvent(server, { date: '2099-01-01' });
+    expect((await organiser.post(`${path}/start`)).body).toMatchObject({
+      state: 'live',
+      liveStart: nowText(),
+      date: nowText().slice(0, 10),
+      registrationOpen: false,
+    });
+  });
+
+  test('starting a live event keeps its start', async () => {
+    const { event } = await liveEvent(server);
+    const { body } = await event.organiser.post(`${event.path}/start`);
+    expect(Date.parse(body.liveStart)).toBe(event.liveStart);
+  });
+
+  test('ending now finishes the event', async () => {
+    const { event } = await liveEvent(server);
+    const { body } = await event.organiser.post(`${event.path}/end`);
+    expect(body).toMatchObject({ state: 'finished', liveEnd: nowText() });
+  });
+
+  test("an event can't end before it has started", async () => {
+    const { organiser, path } = await openEvent(server);
+    expect((await organiser.post(`${path}/end`)).body.error.code).toBe('not_started');
+  });
+
+  test.each([
+    ['patch', '', { registrationOpen: false }],
+    ['post', '/start'],
+    ['post', '/end'],
+    ['get', '/entrants'],
+    ['post', '/results-link'],
+    ['put', '/entrants/:ana/disqualification', { reason: 'A rival' }],
+    ['delete', '/entrants/:ana/disqualification'],
+  ])("another organiser can't %s the event%s", async (method, rest, body = undefined) => {
+    const { event, ana } = await liveEvent(server);
+    const rival = await signUpOrganiser(server);
+    const reply = await rival[method](event.path + rest.replace(':ana', ana.id), body);
+    expect(reply.body.error.code).toBe('not_organiser');
+  });
+
+  test('an organiser who loses the flag no longer manages', async () => {
+    const { organiser, path } = await openEvent(server);
+    await server.db.run('UPDATE users SET is_organiser = FALSE WHERE id = ?', [organiser.id]);
+    expect((await organiser.post(`${path}/start`)).status).toBe(403);
+  });
+
+  test('an entrant is found by a part of their name, and shown without a contact', async () => {
+    const event = await openEvent(server);
+    const [ines] = await Promise.all(['Inês Carvalho', 'Ben'].map(event.enter));
+    const { body } = await event.organiser.get(`${event.path}/entrants?name=%20INES`);
+    expect(body.items).toEqual([
+      {
+        userId: ines.id,
+        displayName: 'Inês Carvalho',
+        registeredAt: nowText(),
+        resultSeconds: null,
+        resultDistanceM: null,
+        disqualifiedReason: null,
+      },
+    ]);
+  });
+});
+
+describe('going live', () => {
+  const pushesAbout = ({ id }, ...servers) =>
+    servers.flatMap(({ pushes }) => pushes).filter(({ data }) => data.eventId === id);
+
+  test('nobody is told before the start', async () => {
+    const event = await openEvent(server);
+    await event.enter();
+    await announceLiveEvents(server.backend);
+    expect(pushesAbout(event, server)).toEqual([]);
+  });
+
+  test('entrants are told with nobody pressing anything', async () => {
+    const event = await openEvent(server);
+    const ana = await event.enter();
+    moveClockTo(server, event.liveStart);
+    await expect
+      .poll(() => pushesAbout(event, server))
+      .toMatchObject([{ userIds: [ana.id], title: 'Harbour Dash' }]);
+  });
+
+  test('two servers tell entrants once', async () => {
+    const { DATABASE_URL } = server.backend.settings;
+    const second = await startTestServer({ env: { DATABASE_URL }, clock: server.clock });
+    onTestFinished(second.stop);
+    const { event } = await liveEvent(server);
+
+    await Promise.all(
+      [server, second, server, second].map(({ backend }) => announceLiveEvents(backend)),
+    );
+    await expect.poll(() => pushesAbout(event, server, second)).toHaveLength(1);
+  });
+});
