@@ -2,6 +2,7 @@ import { Cron } from 'croner';
 import type { Backend } from './backend';
 import { settleChallenges } from './services/challenge-settle.service';
 import { forgetOldCodes } from './services/code.service';
+import { announceLiveEvents } from './services/event-news.service';
 import { forgetOldPresence } from './services/presence.service';
 import { forgetOldRateLimits } from './services/rate-limit.service';
 
@@ -12,6 +13,7 @@ interface Job {
 
 // Every instance runs every job, so each must be safe to run twice at once.
 const JOBS: Job[] = [
+  { pattern: '*/5 * * * * *', run: announceLiveEvents },
   { pattern: '*/5 * * * * *', run: settleChallenges },
   { pattern: '@hourly', run: forgetOldCodes },
   { pattern: '@hourly', run: forgetOldRateLimits },

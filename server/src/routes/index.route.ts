@@ -2,7 +2,11 @@ import { authRoutes } from './auth.route';
 import { challengeRoutes } from './challenge.route';
 import { changeRoutes } from './change.route';
 import { chatRoutes } from './chat.route';
+import { entrantRoutes } from './entrant.route';
+import { eventResultRoutes } from './event-result.route';
+import { eventRoutes } from './event.route';
 import { groupRoutes } from './group.route';
+import { guideRoutes } from './guide.route';
 import { habitRoutes } from './habit.route';
 import { healthRoutes } from './health.route';
 import { inviteRoutes } from './invite.route';
@@ -26,6 +30,10 @@ export const api = createRouter()
   .route('/', inviteRoutes)
   .route('/', chatRoutes)
   .route('/', moderationRoutes)
+  .route('/', eventRoutes)
+  .route('/', entrantRoutes)
+  .route('/', eventResultRoutes)
+  .route('/', guideRoutes)
   .route('/', changeRoutes);
 
 /** The app's client is typed from this, so every router chains its routes. */

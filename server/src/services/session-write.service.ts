@@ -5,6 +5,7 @@ import { idTaken } from '../lib/refusal';
 import type { Session, SessionUpload } from '../schemas/session.schema';
 import { awardSessionBadges } from './badge-award.service';
 import { recountChallenges } from './challenge-progress.service';
+import { dropSessionFromEvents, enterSessionInEvents } from './event-result.service';
 import { announceToBoards } from './leaderboard.service';
 import { nextRevision, refuseIfDeleted, rememberDeletion } from './revision.service';
 import { ownRouteId } from './route.service';
@@ -42,6 +43,7 @@ export async function uploadSession(
     await insertSession(tx, userId, session, upload.segments);
     await awardSessionBadges(tx, backend, user, session);
     await recountChallenges(tx, backend, user, session);
+    await enterSessionInEvents(tx, backend, userId, session, measurement);
     await announceToBoards(tx, backend, user, session);
     return session;
   });
@@ -81,6 +83,7 @@ export function deleteSession(backend: Backend, userId: string, id: string): Pro
     if (!session) return;
 
     await tx.run('DELETE FROM sessions WHERE id = ?', [id]);
+    await dropSessionFromEvents(tx, backend, userId, session);
     await announceToBoards(tx, backend, user, session);
   });
 }
