@@ -1,4 +1,4 @@
-import { boxesAround, type LatLng } from '@wayfellow/core';
+import { boxesAround, EARTH_RADIUS_M, type LatLng } from '@wayfellow/core';
 import type { Sql } from '../lib/database';
 import { type Page, toPage } from '../lib/page';
 import type { NearbyGroup } from '../schemas/group.schema';
@@ -7,8 +7,8 @@ import { getGroups } from './group.service';
 const NEARBY_PAGE_SIZE = 20;
 /** How far past the cursor we look, until a page is full. The last one reaches the antipodes. */
 const REACHES_M = [5_000, 25_000, 100_000, 400_000, 1_500_000, 5_000_000, 20_100_000];
-/** The database's globe is 23 m smaller than ours, and we round its distances. */
-const BOX_MARGIN = 1.001;
+/** Distances are rounded, so a group can count as within a circle that it is just outside. */
+const BOX_MARGIN_M = 1;
 
 type GroupDistance = Pick<NearbyGroup, 'id' | 'distanceM'>;
 
@@ -44,20 +44,23 @@ function nearestWithin(
   radiusM: number,
   after: GroupDistance,
 ): Promise<GroupDistance[]> {
-  const boxes = boxesAround(from, radiusM * BOX_MARGIN);
+  const boxes = boxesAround(from, radiusM + BOX_MARGIN_M);
   const inBoxes = boxes.map(() => '(home_lat BETWEEN ? AND ? AND home_lng BETWEEN ? AND ?)');
-  // MySQL refuses longitude -180, which is the same meridian as 180.
+  // The haversine is written out, since MySQL's ST_Distance_Sphere fails at longitude -180.
   return sql.all<GroupDistance>(
-    `SELECT id, ROUND(ST_Distance_Sphere(
-       POINT(IF(home_lng = -180, 180, home_lng), home_lat), POINT(?, ?)
-     )) AS distanceM
+    `SELECT id, ROUND(2 * ? * ASIN(LEAST(1, SQRT(
+       POW(SIN(RADIANS(home_lat - ?) / 2), 2) +
+       COS(RADIANS(home_lat)) * COS(RADIANS(?)) * POW(SIN(RADIANS(home_lng - ?) / 2), 2)
+     )))) AS distanceM
      FROM mover_groups FORCE INDEX (by_place)
      WHERE visibility = 'public' AND (${inBoxes.join(' OR ')})
      HAVING distanceM <= ? AND (distanceM, id) > (?, ?)
      ORDER BY distanceM, id LIMIT ?`,
     [
-      from.lng === -180 ? 180 : from.lng,
+      EARTH_RADIUS_M,
       from.lat,
+      from.lat,
+      from.lng,
       ...boxes.flatMap(({ south, north, west, east }) => [south, north, west, east]),
       radiusM,
       after.distanceM,
