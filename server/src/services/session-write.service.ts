@@ -83,6 +83,7 @@ export function deleteSession(backend: Backend, userId: string, id: string): Pro
     if (!session) return;
 
     await tx.run('DELETE FROM sessions WHERE id = ?', [id]);
+    await recountChallenges(tx, backend, user, session);
     await dropSessionFromEvents(tx, backend, userId, session);
     await announceToBoards(tx, backend, user, session);
   });
