@@ -1,6 +1,7 @@
 import type { Backend } from '@wayfellow/server/backend';
 import type { SimulatedClock } from '../stand-ins/clock';
 import { seedAccounts } from './accounts.seed';
+import { seedChat } from './chat.seed';
 import { Demo } from './demo';
 import { seedGroups } from './groups.seed';
 import { seedSessions } from './sessions.seed';
@@ -10,6 +11,7 @@ const SEEDS: ((demo: Demo) => Promise<void>)[] = [
   seedAccounts,
   seedGroups,
   seedSessions,
+  seedChat,
 ];
 
 /** Runs, in order, each seed that this database hasn't had. */
