@@ -22,6 +22,8 @@ const config: ExpoConfig = {
     // A backup would restore the location task's registration without its recording.
     allowBackup: false,
     permissions: [
+      'android.permission.ACTIVITY_RECOGNITION',
+      'android.permission.health.READ_STEPS',
       'android.permission.POST_NOTIFICATIONS',
       // Fixes are delivered as persisted jobs, and the first one crashes the app without this.
       'android.permission.RECEIVE_BOOT_COMPLETED',
@@ -52,6 +54,10 @@ const config: ExpoConfig = {
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
+      'expo-sensors',
+      { motionPermission: 'Wayfellow counts your steps towards your daily goal and streak.' },
+    ],
+    [
       'expo-splash-screen',
       {
         image: './src/assets/splash.png',
@@ -67,6 +73,7 @@ const config: ExpoConfig = {
         iosGoogleMapsApiKey: iosMapsKey,
       },
     ],
+    'react-native-health-connect',
     // react-native-health-connect doesn't build for anything older.
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
   ],

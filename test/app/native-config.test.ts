@@ -36,6 +36,7 @@ describe("Android's manifest", () => {
       'ACCESS_BACKGROUND_LOCATION',
       'ACCESS_COARSE_LOCATION',
       'ACCESS_FINE_LOCATION',
+      'ACTIVITY_RECOGNITION',
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_LOCATION',
       'INTERNET',
@@ -43,6 +44,7 @@ describe("Android's manifest", () => {
       'POST_NOTIFICATIONS',
       'RECEIVE_BOOT_COMPLETED',
       'VIBRATE',
+      'health.READ_STEPS',
     ]);
   });
 
@@ -52,6 +54,12 @@ describe("Android's manifest", () => {
       'SYSTEM_ALERT_WINDOW',
       'WRITE_EXTERNAL_STORAGE',
     ]);
+  });
+
+  test('has the privacy entry without which Health Connect grants nothing', () => {
+    const [alias] = manifest.application[0]['activity-alias'];
+
+    expect(alias.$['android:permission']).toBe('android.permission.START_VIEW_PERMISSION_USAGE');
   });
 
   test('turns backup off', () => {
@@ -73,6 +81,10 @@ describe('Info.plist', () => {
   test('explains both location permissions', () => {
     expect(infoPlist.NSLocationWhenInUseUsageDescription).toContain('record your route');
     expect(infoPlist.NSLocationAlwaysAndWhenInUseUsageDescription).toContain('screen is off');
+  });
+
+  test('explains the motion permission', () => {
+    expect(infoPlist.NSMotionUsageDescription).toContain('counts your steps');
   });
 
   test.each(['NSMicrophoneUsageDescription', 'NSFaceIDUsageDescription'])('has no %s', (key) => {

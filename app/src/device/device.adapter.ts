@@ -8,6 +8,7 @@ import { deleteDatabase, openDatabase } from './database.adapter';
 import type { Device, Lifecycle, Links, Locale, Sharing } from './device';
 import { location } from './location.adapter';
 import { network } from './network.adapter';
+import { stepCounter } from './step-counter.adapter';
 import { preferences, secrets } from './storage.adapter';
 import { views } from './views.adapter';
 import { voice } from './voice.adapter';
@@ -59,6 +60,7 @@ export const device: Device = {
   preferences,
   secrets,
   sharing,
+  stepCounter,
   views,
   voice,
   newUuid: randomUUID,

@@ -1,6 +1,7 @@
 import type { Database } from './database';
 import type { LocationTracker } from './location';
 import type { Network } from './network';
+import type { StepCounter } from './step-counter';
 import type { KeyValueStore, SecretStore } from './storage';
 import type { DeviceViews } from './views';
 
@@ -55,6 +56,7 @@ export interface Device {
   preferences: KeyValueStore;
   secrets: SecretStore;
   sharing: Sharing;
+  stepCounter: StepCounter;
   views: DeviceViews;
   voice: Voice;
   newUuid(): string;

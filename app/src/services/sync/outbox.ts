@@ -41,6 +41,8 @@ export interface Outbox {
   statuses(kind: string): (id: string) => SyncStatus;
   unsyncedCount(): number;
   onWork(listener: () => void): Unsubscribe;
+  /** Tells of each write that the server has accepted. */
+  onSent(listener: (record: RecordKey) => void): Unsubscribe;
   /** Tries each write that is free to go, once. Rejects if any should be tried again later. */
   sendAll(): Promise<void>;
 }
@@ -52,6 +54,7 @@ export function createOutbox(
 ): Outbox {
   const handlersByKind = new Map<string, ReplyHandlers<unknown>>();
   const work = createListeners<[]>();
+  const sent = createListeners<[RecordKey]>();
   let sending: RecordKey | null = null;
 
   function change(changeQueue: () => void): void {
@@ -82,6 +85,7 @@ export function createOutbox(
         deleteWrite(database, write.id);
         if (!hasQueuedWrite(database, record)) handlers?.onSynced?.(reply, record.id);
       });
+      sent.emit(record);
     } catch (error) {
       if (!(error instanceof ApiError) || error.kind !== 'refused') throw error;
       database.write(OUTBOX, () => {
@@ -137,6 +141,7 @@ export function createOutbox(
     statuses,
     unsyncedCount: () => countQueuedRecords(database),
     onWork: work.add,
+    onSent: sent.add,
     sendAll,
   };
 }
