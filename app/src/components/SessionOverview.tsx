@@ -1,5 +1,4 @@
 import { averageSpeedMps, type ActivityType, type SessionFigures } from '@wayfellow/core';
-import Gauge from 'lucide-react-native/icons/gauge';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,46 +6,35 @@ import { tempoKindOf } from '@/lib/format-quantities';
 import { useFormat } from '@/lib/useFormat';
 import { Card } from './Card';
 import { Figure } from './Figure';
-import { Notice } from './Notice';
 
 interface SessionOverviewProps {
   type: ActivityType;
   figures: SessionFigures;
 }
 
-/** The figures of a finished session, and the reason if it isn't ranked. */
+/** The figures of a finished session. */
 export function SessionOverview({ type, figures }: SessionOverviewProps): ReactNode {
   const { t } = useTranslation('activity');
   const format = useFormat();
-  const { distanceM, movingSeconds, elevGainM, calories, unrankedReason } = figures;
+  const { distanceM, movingSeconds, elevGainM, calories } = figures;
 
   return (
-    <>
-      <Card className="gap-4">
-        <View className="flex-row">
-          <Figure size={56} label={t('figure.distance')} quantity={format.distance(distanceM)} />
-        </View>
-        <View className="flex-row gap-2 border-t border-border pt-4">
-          <Figure size={28} label={t('figure.movingTime')} quantity={format.clock(movingSeconds)} />
-          <Figure
-            size={28}
-            label={t(`figure.average.${tempoKindOf(type)}`)}
-            quantity={format.tempo(type, averageSpeedMps(figures))}
-          />
-        </View>
-        <View className="flex-row gap-2 pb-1">
-          <Figure size={28} label={t('figure.climb')} quantity={format.climb(elevGainM)} />
-          <Figure size={28} label={t('figure.calories')} quantity={format.calories(calories)} />
-        </View>
-      </Card>
-      {unrankedReason && (
-        <Notice
-          tone="warning"
-          icon={Gauge}
-          title={t('unranked.title')}
-          message={t(`unranked.${unrankedReason}`)}
+    <Card className="gap-4">
+      <View className="flex-row">
+        <Figure size={56} label={t('figure.distance')} quantity={format.distance(distanceM)} />
+      </View>
+      <View className="flex-row gap-2 border-t border-border pt-4">
+        <Figure size={28} label={t('figure.movingTime')} quantity={format.clock(movingSeconds)} />
+        <Figure
+          size={28}
+          label={t(`figure.average.${tempoKindOf(type)}`)}
+          quantity={format.tempo(type, averageSpeedMps(figures))}
         />
-      )}
-    </>
+      </View>
+      <View className="flex-row gap-2 pb-1">
+        <Figure size={28} label={t('figure.climb')} quantity={format.climb(elevGainM)} />
+        <Figure size={28} label={t('figure.calories')} quantity={format.calories(calories)} />
+      </View>
+    </Card>
   );
 }

@@ -10,6 +10,7 @@ import { useAccount } from '@/stores/account.store';
 import { ACTIVITY_ICONS } from './activity-icons';
 import { Icon } from './Icon';
 import { SyncBadge } from './SyncBadge';
+import { Tag } from './Tag';
 import { Text } from './Text';
 import { TrackThumbnail } from './TrackThumbnail';
 
@@ -25,6 +26,7 @@ export function SessionRow({ session }: { session: SavedSession }): ReactNode {
   const distance = format.distance(session.distanceM);
   const time = format.clock(session.movingSeconds);
   const tempo = format.tempo(session.type, averageSpeedMps(session));
+  const unranked = session.unrankedReason && t('unranked.tag');
   const spoken = [
     name,
     t(`type.${session.type}`),
@@ -32,7 +34,8 @@ export function SessionRow({ session }: { session: SavedSession }): ReactNode {
     distance.spoken,
     time.spoken,
     tempo.spoken,
-  ];
+    unranked,
+  ].filter(Boolean);
 
   return (
     <View className="overflow-hidden rounded-3xl bg-surface">
@@ -60,6 +63,7 @@ export function SessionRow({ session }: { session: SavedSession }): ReactNode {
             <Text variant="detail">{time.text}</Text>
             <Text variant="detail">{tempo.text}</Text>
           </View>
+          {unranked && <Tag label={unranked} />}
         </View>
       </Pressable>
       {session.syncState !== 'synced' && (

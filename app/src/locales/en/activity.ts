@@ -33,6 +33,7 @@ export const activity = {
   },
   unranked: {
     title: 'Not ranked',
+    tag: 'Too fast to rank',
     tooFastOnFoot:
       'A kilometre of this was faster than anyone can run. It stays in History, but counts for no leaderboard, challenge, event or record.',
     tooFastRide:

@@ -7,7 +7,7 @@ export const history = {
     run: 'No runs yet',
     walk: 'No walks yet',
     ride: 'No rides yet',
-    message: 'Each session that you save is kept here, with its route, splits and weekly totals.',
+    message: 'Your routes, splits and weekly totals will be kept here.',
     action: 'Record a session',
   },
   week: {

@@ -2,11 +2,7 @@ export const record = {
   picker: {
     title: 'Start a session',
     activity: 'Activity',
-    about: {
-      run: 'Pace and splits, road or trail',
-      walk: 'From a stroll to a day’s hike',
-      ride: 'Speed and every climb',
-    },
+    last: { run: 'Your last run', walk: 'Your last walk', ride: 'Your last ride' },
     start: { run: 'Start run', walk: 'Start walk', ride: 'Start ride' },
     offline: 'Recording works without a connection. The session syncs when you’re back online.',
     failed: {
@@ -40,10 +36,10 @@ export const record = {
     },
   },
   background: {
-    title: 'Keep recording in your pocket',
+    title: 'Record from your pocket',
     message:
-      'Wayfellow uses your location in the background to record your route while the screen is off or another app is open. It does so only between Start and Finish.',
-    howTo: 'When your phone asks, choose to allow location always, or all the time.',
+      'Between Start and Finish, Wayfellow uses your location in the background to record your route with the screen off.',
+    howTo: 'When your phone asks, allow it all the time.',
     allow: 'Allow background location',
     notNow: 'Not now',
   },
@@ -70,11 +66,16 @@ export const record = {
     saved: 'Session saved',
     timeLimit: {
       title: 'Stopped after {{hours}} hours',
-      message: 'That is the longest that a session can be. Everything up to then is here.',
+      message: 'A session can’t be longer. Everything up to then is here.',
     },
     tooShort: {
       title: 'Too short to save',
       message: 'A session needs at least {{seconds}} seconds and {{distance}}.',
+    },
+    leave: {
+      title: 'Leave without saving?',
+      message: 'The session will wait for you on Home, but the title that you typed won’t.',
+      confirm: 'Leave',
     },
     discard: {
       title: 'Discard this session?',

@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { MapCard } from '@/components/MapCard';
 import { SessionOverview } from '@/components/SessionOverview';
 import { SyncBadge } from '@/components/SyncBadge';
+import { UnrankedNotice } from '@/components/UnrankedNotice';
 import type { SavedSession } from '@/database/sessions.table';
 import { ScrollPage } from '@/layouts/ScrollPage';
 import { useSessionName } from '@/lib/useSessionName';
@@ -47,6 +48,7 @@ function SessionDetail({ session }: { session: SavedSession }): ReactNode {
     <>
       <SessionHeadline name={name} type={type} startedAt={startedAt} />
       <SyncBadge item={session} onRetry={() => sessions.retrySync(id)} />
+      <UnrankedNotice reason={session.unrankedReason} />
       <MapCard lines={fullLines ?? thumbnail.map(decodeLine)} />
       <SessionOverview type={type} figures={session} />
       {measurement ? (

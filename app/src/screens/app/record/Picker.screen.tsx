@@ -5,10 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { OfflineNotice } from '@/components/OfflineNotice';
+import { SectionTitle } from '@/components/SectionTitle';
+import { SessionRow } from '@/components/SessionRow';
 import { ScrollPage } from '@/layouts/ScrollPage';
 import type { ScreenProps } from '@/navigation/screens';
 import { useRecordingState } from '@/stores/recorder.store';
-import { useRecentSessions } from '@/stores/sessions.store';
+import { useRecentSessions, useSessionPages } from '@/stores/sessions.store';
 import { ActivityChoice } from './components/ActivityChoice';
 import { BackgroundExplanation } from './components/BackgroundExplanation';
 import { LocationBlocked } from './components/LocationBlocked';
@@ -20,6 +22,7 @@ export function PickerScreen({ navigation, route }: ScreenProps<'Picker'>): Reac
   const { t } = useTranslation('record');
   const [latest] = useRecentSessions(1);
   const [type, setType] = useState(route.params?.type ?? latest?.type ?? 'run');
+  const [lastOfType] = useSessionPages(type).sessions;
   const { access, stage, isBusy, checkAccess, start, answerBackground } = useStartRecording(type);
   const settings = useSettingsAction();
   const hasRecording = useRecordingState() !== null;
@@ -64,6 +67,12 @@ export function PickerScreen({ navigation, route }: ScreenProps<'Picker'>): Reac
         />
       )}
       <OfflineNotice message={t('picker.offline')} />
+      {lastOfType && (
+        <>
+          <SectionTitle title={t(`picker.last.${type}`)} />
+          <SessionRow session={lastOfType} />
+        </>
+      )}
     </ScrollPage>
   );
 }

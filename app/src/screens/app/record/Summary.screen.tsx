@@ -1,5 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import {
   linesToDraw,
   MAX_SESSION_MS,
@@ -11,76 +9,48 @@ import {
 import { millisecondsToHours } from 'date-fns/millisecondsToHours';
 import Check from 'lucide-react-native/icons/check';
 import TimerOff from 'lucide-react-native/icons/timer-off';
-import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { z } from 'zod';
 import { Button } from '@/components/Button';
-import { useConfirm } from '@/components/Confirm';
 import { FormField } from '@/components/FormField';
 import { MapCard } from '@/components/MapCard';
 import { Notice } from '@/components/Notice';
 import { SessionOverview } from '@/components/SessionOverview';
-import { useSubmit } from '@/components/useSubmit';
-import { useToasts } from '@/components/useToasts';
+import { UnrankedNotice } from '@/components/UnrankedNotice';
 import { FormPage } from '@/layouts/FormPage';
-import { useAttempt } from '@/lib/useAttempt';
 import { useFormat } from '@/lib/useFormat';
 import { useSessionName } from '@/lib/useSessionName';
 import type { Recording } from '@/services/recorder/recording';
 import { useAccount } from '@/stores/account.store';
 import { useRecording } from '@/stores/recorder.store';
-
-const summarySchema = z.object({ title: sessionTitleSchema });
+import { useSummaryForm } from './hooks/useSummaryForm';
 
 /** Going back keeps the finished recording. Only Save or Discard ends it. */
 export function SummaryScreen(): ReactNode {
-  // Held in state, so that the screen keeps its content while it slides away after Save.
-  const [recording] = useState(useRecording());
+  // The last recording is held, so that the screen keeps its content while it slides away.
+  const current = useRecording();
+  const [recording, setRecording] = useState(current);
+  if (current && current !== recording) setRecording(current);
+
   return recording && <Summary recording={recording} />;
 }
 
 function Summary({ recording }: { recording: Recording }): ReactNode {
   const { t } = useTranslation(['record', 'common']);
-  const navigation = useNavigation();
   const { recorder } = useAccount();
-  const attempt = useAttempt();
-  const confirm = useConfirm();
-  const toast = useToasts();
   const format = useFormat();
   const untitledName = useSessionName(recording);
-  const { type, weightKg, canSave, reachedTimeLimit } = recording;
+  const { control, isSaving, failure, save, discard } = useSummaryForm();
+  const { type, canSave, reachedTimeLimit } = recording;
 
-  const [{ lines, figures }] = useState(() => {
+  const { lines, figures } = useMemo(() => {
     const measurement = recorder.measure();
     return {
       lines: linesToDraw(measurement),
-      figures: summariseSession(type, measurement, weightKg),
+      figures: summariseSession(recording.type, measurement, recording.weightKg),
     };
-  });
-
-  function goHome(): void {
-    navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
-  }
-
-  const form = useForm({ resolver: zodResolver(summarySchema), defaultValues: { title: '' } });
-  const { submit, isSubmitting, failure } = useSubmit(form, ({ title }) => {
-    recorder.save(title);
-    toast.success(t('summary.saved'));
-    goHome();
-  });
-
-  async function discard(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('summary.discard.title'),
-      message: t('summary.discard.message'),
-      confirmLabel: t('summary.discard.confirm'),
-    });
-    if (!isConfirmed) return;
-    recorder.discard();
-    goHome();
-  }
+  }, [recorder, recording]);
 
   const footer = (
     <>
@@ -90,7 +60,7 @@ function Summary({ recording }: { recording: Recording }): ReactNode {
           size="lg"
           variant="dangerSoft"
           label={t('common:discard')}
-          onPress={() => attempt(discard)}
+          onPress={discard}
           className="grow"
         />
         {canSave && (
@@ -98,8 +68,8 @@ function Summary({ recording }: { recording: Recording }): ReactNode {
             size="lg"
             icon={Check}
             label={t('common:save')}
-            isBusy={isSubmitting}
-            onPress={submit}
+            isBusy={isSaving}
+            onPress={save}
             className="grow-3"
           />
         )}
@@ -118,7 +88,7 @@ function Summary({ recording }: { recording: Recording }): ReactNode {
       )}
       {canSave ? (
         <FormField
-          control={form.control}
+          control={control}
           name="title"
           label={t('summary.titleField')}
           placeholder={untitledName}
@@ -134,6 +104,7 @@ function Summary({ recording }: { recording: Recording }): ReactNode {
           })}
         />
       )}
+      <UnrankedNotice reason={figures.unrankedReason} />
       <MapCard lines={lines} className="min-h-40 flex-1" />
       <SessionOverview type={type} figures={figures} />
     </FormPage>

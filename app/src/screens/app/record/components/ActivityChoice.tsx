@@ -8,7 +8,7 @@ import { Pressable, View } from 'react-native';
 import { ACTIVITY_ICONS } from '@/components/activity-icons';
 import { Icon } from '@/components/Icon';
 import { IconDisc } from '@/components/IconDisc';
-import { Text } from '@/components/Text';
+import { LIMITED_TEXT_SCALE, Text } from '@/components/Text';
 
 interface ActivityChoiceProps {
   value: ActivityType;
@@ -18,7 +18,7 @@ interface ActivityChoiceProps {
 export function ActivityChoice({ value, onChange }: ActivityChoiceProps): ReactNode {
   const { t } = useTranslation(['record', 'activity']);
   return (
-    <View role="radiogroup" aria-label={t('picker.activity')} className="gap-3">
+    <View role="radiogroup" aria-label={t('picker.activity')} className="flex-row gap-3">
       {ACTIVITY_TYPES.map((type) => {
         const isChosen = type === value;
         const tone = isChosen ? 'accent' : 'muted';
@@ -30,16 +30,15 @@ export function ActivityChoice({ value, onChange }: ActivityChoiceProps): ReactN
             aria-checked={isChosen}
             onPress={() => onChange(type)}
             className={clsx(
-              'flex-row items-center gap-3.5 rounded-3xl border-2 bg-surface p-4 active:opacity-70',
+              'flex-1 items-center gap-2 rounded-3xl border-2 bg-surface py-4 active:opacity-70',
               isChosen ? 'border-accent-ink' : 'border-surface',
             )}
           >
             <IconDisc icon={ACTIVITY_ICONS[type]} size={56} tone={tone} />
-            <View className="flex-1">
-              <Text variant="section">{t(`activity:type.${type}`)}</Text>
-              <Text variant="detail">{t(`picker.about.${type}`)}</Text>
-            </View>
-            <Icon icon={isChosen ? CircleCheck : Circle} size={24} tone={tone} />
+            <Text variant="cardTitle" maxFontSizeMultiplier={LIMITED_TEXT_SCALE}>
+              {t(`activity:type.${type}`)}
+            </Text>
+            <Icon icon={isChosen ? CircleCheck : Circle} tone={tone} />
           </Pressable>
         );
       })}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
 import { ScrollPage } from '@/layouts/ScrollPage';
 
 interface BackgroundExplanationProps {
@@ -18,6 +18,9 @@ export function BackgroundExplanation({ isBusy, onAnswer }: BackgroundExplanatio
     <ScrollPage
       footer={
         <>
+          <Text variant="detail" className="pb-1 text-center">
+            {t('background.howTo')}
+          </Text>
           <Button
             size="lg"
             label={t('background.allow')}
@@ -38,7 +41,6 @@ export function BackgroundExplanation({ isBusy, onAnswer }: BackgroundExplanatio
         title={t('background.title')}
         message={t('background.message')}
       />
-      <Notice message={t('background.howTo')} />
     </ScrollPage>
   );
 }

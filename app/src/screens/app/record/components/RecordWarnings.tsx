@@ -1,7 +1,9 @@
 import HardDrive from 'lucide-react-native/icons/hard-drive';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/Notice';
+import { Tag } from '@/components/Tag';
 import { isBlocked, useLocationAccess } from '../hooks/useLocationAccess';
 import { useSettingsAction } from '../hooks/useSettingsAction';
 
@@ -23,7 +25,9 @@ export function RecordWarnings({ isStorageFull }: { isStorageFull: boolean }): R
       {isBlocked(access) && (
         <Notice tone="danger" message={t(`access.${access}.title`)} action={settings} />
       )}
-      {access === 'whileInUse' && <Notice tone="warning" message={t('access.whileInUse.title')} />}
+      {access === 'whileInUse' && (
+        <Tag tone="warning" icon={TriangleAlert} label={t('access.whileInUse.title')} />
+      )}
     </>
   );
 }
