@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { chatOfTwo, postMessage, readMessages } from '../support/chat';
+import { openEvent } from '../support/events';
 import { connectSocket } from '../support/socket';
 import { suiteServer } from '../support/suite-server';
 
@@ -99,6 +100,14 @@ describe('reports', () => {
     const { group } = await chatOfTwo(server);
     await server.db.run("UPDATE mover_groups SET visibility = 'private' WHERE id = ?", [group.id]);
     expect((await report(await server.signUp(), 'group', group.id)).status).toBe(404);
+  });
+
+  test("anyone can report an event's entrant or organiser", async () => {
+    const event = await openEvent(server);
+    const onlooker = await server.signUp();
+    const targets = [await event.enter(), event.organiser];
+    const replies = await Promise.all(targets.map(({ id }) => report(onlooker, 'user', id)));
+    expect(replies.map(({ status }) => status)).toEqual([200, 200]);
   });
 
   test('a flood of reports is refused', async () => {

@@ -27,9 +27,13 @@ const FIND_VISIBLE = {
     JOIN users ON users.id = memberships.user_id
     WHERE messages.id = ? AND users.id = ? AND users.verified`,
   user: `
-    SELECT 1 FROM memberships AS theirs
-    JOIN memberships AS mine ON mine.group_id = theirs.group_id
-    WHERE theirs.user_id = ? AND mine.user_id = ? LIMIT 1`,
+    SELECT 1 FROM users WHERE id = ? AND (
+      EXISTS (SELECT 1 FROM registrations WHERE user_id = users.id)
+      OR EXISTS (SELECT 1 FROM events WHERE organiser_id = users.id AND published)
+      OR EXISTS (
+        SELECT 1 FROM memberships AS theirs
+        JOIN memberships AS mine ON mine.group_id = theirs.group_id
+        WHERE theirs.user_id = users.id AND mine.user_id = ?))`,
   group: `
     SELECT 1 FROM mover_groups WHERE id = ?
       AND (visibility = 'public' OR id IN (SELECT group_id FROM memberships WHERE user_id = ?))`,
