@@ -25,3 +25,10 @@ div[style*='safe-area-inset-top'] {
   width: auto !important;
   height: auto !important;
 }
+
+/* The same for a toast. */
+[style*='REA-ENTERING']:has(> [role='status']) {
+  inset: 0 0 auto !important;
+  width: auto !important;
+  height: auto !important;
+}
