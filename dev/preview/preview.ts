@@ -1,3 +1,4 @@
+import { localDateOf } from '@wayfellow/core';
 import * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { PointGrid } from '@/components/PointGrid';
@@ -45,7 +46,7 @@ export class Preview {
       fetch,
       WebSocket,
       views: { TrackMap: TrackSketch, PointPicker: PointGrid, DateInput: BrowserDateInput },
-      state: { locationAccess: 'unasked' },
+      state: { locationAccess: 'unasked', stepsByDate: { [localDateOf(desk.now())]: 5240 } },
       ...saved,
     });
     return new Preview(phone, desk, { ...FIRST_CHOICES, ...choices });

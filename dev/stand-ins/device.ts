@@ -1,6 +1,7 @@
 import type { Device } from '@/device/device';
 import { simulateLocation } from './location';
 import type { AppProcess } from './state';
+import { simulateStepCounter } from './step-counter';
 import type { SimulatedStorage } from './storage';
 
 interface Parts extends Pick<Device, 'apiUrl' | 'clock' | 'network' | 'views'> {
@@ -46,6 +47,7 @@ export function simulateDevice(parts: Parts): Device {
       share: async (text) => note('shared', text),
       copy: async (text) => note('copied', text),
     },
+    stepCounter: simulateStepCounter(process),
     voice: { say: (sentence) => note('spoken', sentence), vibrate: () => count('vibrations') },
     newUuid: () => crypto.randomUUID(),
     openDatabase: storage.openDatabase,

@@ -2,9 +2,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Unsubscribe } from '@/device/device';
 import type { LocationAccess } from '@/device/location';
 import type { CourseName } from './courses';
+import { FIRST_STEP_STATE, type StepState } from './step-counter';
 
 /** All that is true of the phone, apart from its storage. It is plain data, and outlives the app. */
-export interface PhoneState {
+export interface PhoneState extends StepState {
   isLocked: boolean;
   isOnline: boolean;
   /** False between a restart and the first unlock, when the keychain refuses every call. */
@@ -52,6 +53,7 @@ export function createPhoneStore(initial: Partial<PhoneState>): PhoneStore {
     openedUrls: [],
     settingsOpenings: 0,
     vibrations: 0,
+    ...FIRST_STEP_STATE,
     ...initial,
   }));
 }

@@ -5,6 +5,7 @@ import { LocationPanel } from './Location.panel';
 import { MovementPanel } from './Movement.panel';
 import { OutputPanel } from './Output.panel';
 import { PhonePanel } from './Phone.panel';
+import { StepsPanel } from './Steps.panel';
 import { TimePanel } from './Time.panel';
 
 export function Controls({ preview }: PreviewProps): ReactNode {
@@ -14,6 +15,7 @@ export function Controls({ preview }: PreviewProps): ReactNode {
       <MovementPanel preview={preview} />
       <TimePanel preview={preview} />
       <LocationPanel preview={preview} />
+      <StepsPanel preview={preview} />
       <PhonePanel preview={preview} />
       <OutputPanel preview={preview} />
     </>
