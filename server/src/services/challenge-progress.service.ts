@@ -72,8 +72,8 @@ export async function recountEveryone({ db }: Backend, terms: StoredTerms): Prom
   for (let from = 0; from < userIds.length; from += USERS_PER_RECOUNT) {
     const batch = userIds.slice(from, from + USERS_PER_RECOUNT);
     await db.transaction(async (tx) => {
-      await tx.all('SELECT revision FROM users WHERE id IN (?) LOCK IN SHARE MODE', [batch]);
-      await recount(tx, terms, batch);
+      const lockedIds = await holdOffWrites(tx, batch);
+      if (lockedIds.length > 0) await recount(tx, terms, lockedIds);
     });
   }
 }
@@ -95,6 +95,15 @@ async function participantIdsOf(sql: Sql, terms: StoredTerms): Promise<string[]>
     [terms.groupId, new Date(terms.deadline)],
   );
   return members.map(({ userId }) => userId);
+}
+
+/** Waits for each user's write that is under way. An account deleted meanwhile is left out. */
+async function holdOffWrites(tx: Transaction, userIds: string[]): Promise<string[]> {
+  const users = await tx.all<{ id: string }>(
+    'SELECT id FROM users FORCE INDEX (PRIMARY) WHERE id IN (?) LOCK IN SHARE MODE',
+    [userIds],
+  );
+  return users.map(({ id }) => id);
 }
 
 function maySetTimeToBeat({ kind, activityType, startAt }: StoredTerms, session: Session): boolean {
