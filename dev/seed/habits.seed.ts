@@ -22,7 +22,7 @@ interface DemoChallenge extends Pick<
 // prettier-ignore
 const CHALLENGES: DemoChallenge[] = [
   { by: 'maya', scope: 'solo', kind: 'distance', activityType: 'ride', targetValue: 25_000, daysAgo: 30, days: 21 },
-  { by: 'maya', scope: 'solo', kind: 'consistency', activityType: 'run', targetValue: 3, daysAgo: 9, days: 28 },
+  { by: 'maya', scope: 'solo', kind: 'consistency', activityType: 'run', targetValue: 2, daysAgo: 9, days: 28 },
   { by: 'maya', scope: 'solo', kind: 'personalBest', activityType: 'run', targetValue: 5000, daysAgo: 3, days: 30 },
   { by: 'ruth', scope: 'solo', kind: 'distance', activityType: 'walk', targetValue: 80_467.2, daysAgo: 12, days: 35 },
   { by: 'priya', scope: 'group', kind: 'distance', activityType: 'run', targetValue: 60_000, daysAgo: 10, days: 21 },
