@@ -31,6 +31,7 @@ function startAll(): void {
   API            ${publicUrl}, described at /openapi.json
   Sign-in codes  ${deskUrl}, and beside the preview
   Demo accounts  ${PEOPLE.map(({ name }) => contactOf(name)).join('\n                 ')}
+  Organiser      ${contactOf('priya')}
 `);
   const commands = servesPhone ? [server, preview, phone] : [server, preview];
   concurrently(commands, { killOthersOn: ['success', 'failure'] }).result.catch(() => {

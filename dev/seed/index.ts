@@ -4,6 +4,7 @@ import { seedAccounts } from './accounts.seed';
 import { seedChat } from './chat.seed';
 import { Demo } from './demo';
 import { seedGroups } from './groups.seed';
+import { seedChallenges, seedSteps } from './habits.seed';
 import { seedSessions } from './sessions.seed';
 
 // prettier-ignore
@@ -12,6 +13,8 @@ const SEEDS: ((demo: Demo) => Promise<void>)[] = [
   seedGroups,
   seedSessions,
   seedChat,
+  seedSteps,
+  seedChallenges,
 ];
 
 /** Runs, in order, each seed that this database hasn't had. */
