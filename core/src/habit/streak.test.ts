@@ -38,3 +38,13 @@ test('the current streak is the days that one can count back without a gap', () 
   });
   fc.assert(property, { seed: 4 });
 });
+
+test('carrying on from an earlier result gives the same as counting every day', () => {
+  const property = fc.property(fc.array(fc.nat(8)), fc.nat(8), (ages, splitAge) => {
+    const dated = (some: number[]) => ({ sessionDates: some.map(daysAgo), stepDays: [] });
+    const earlier = streakOf(dated(ages.filter((age) => age > splitAge)), daysAgo(splitAge));
+    const since = dated(ages.filter((age) => age <= splitAge));
+    expect(streakOf(since, TODAY, earlier)).toEqual(streakFrom(...ages));
+  });
+  fc.assert(property, { seed: 4 });
+});

@@ -14,11 +14,17 @@ export interface Streak {
   lastActiveDate: string | null;
 }
 
-/** Today isn't over, so a streak that reached yesterday is still current. */
-export function streakOf(activity: DatedActivity, today: string): Streak {
+const NO_STREAK: Streak = { current: 0, longest: 0, lastActiveDate: null };
+
+/**
+ * Today isn't over, so a streak that reached yesterday is still current. To carry on from an
+ * `earlier` result, which took the activity before its today, give the activity from then on.
+ */
+export function streakOf(activity: DatedActivity, today: string, earlier = NO_STREAK): Streak {
   const yesterday = addLocalDays(today, -1);
-  const streak: Streak = { current: 0, longest: 0, lastActiveDate: null };
-  let daysInARow = 0;
+  const isStillCurrent = earlier.lastActiveDate === yesterday;
+  const streak = { ...earlier, current: isStillCurrent ? earlier.current : 0 };
+  let daysInARow = earlier.current;
 
   for (const date of activeDatesOf(activity)) {
     daysInARow = isDayAfter(date, streak.lastActiveDate) ? daysInARow + 1 : 1;
@@ -30,7 +36,7 @@ export function streakOf(activity: DatedActivity, today: string): Streak {
   return streak;
 }
 
-function activeDatesOf({ sessionDates, stepDays }: DatedActivity): string[] {
+export function activeDatesOf({ sessionDates, stepDays }: DatedActivity): string[] {
   const goalDates = stepDays.filter(meetsStepGoal).map(({ date }) => date);
   return [...new Set([...sessionDates, ...goalDates])].sort();
 }
