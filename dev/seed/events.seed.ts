@@ -21,7 +21,7 @@ interface DemoEvent {
 
 // prettier-ignore
 const EVENTS: DemoEvent[] = [
-  { name: 'Old Town 10K', activityType: 'run', distanceM: 10_000, days: [-27, -20], entrants: ['maya', 'priya', 'kenji', 'tom'] },
+  { name: 'Old Town 6K', activityType: 'run', distanceM: 6000, days: [-27, -20], entrants: ['maya', 'priya', 'kenji', 'tom'] },
   { name: 'Pentland Hills Ride', activityType: 'ride', distanceM: 15_000, days: [-17, -10], entrants: ['maya', 'callum'] },
   { name: 'Meadows 5K Fortnight', activityType: 'run', distanceM: 5000, days: [-8, 5], entrants: ['maya', 'tom', 'priya', 'ines', 'kenji', 'omar'] },
   { name: 'Harbour Lights Walk', activityType: 'walk', distanceM: 4000, days: [4, 4], entrants: ['ruth', 'omar', 'ines'] },
