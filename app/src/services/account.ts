@@ -7,9 +7,12 @@ import { createRecorder } from './recorder/recorder.service';
 import type { Recorder } from './recorder/recorder.service';
 import { createSessions } from './sessions.service';
 import type { Sessions } from './sessions.service';
+import { createSocket } from './socket/socket.service';
+import type { LiveSocket } from './socket/socket.service';
 
 /** A signed-in mover's services. */
 export interface Account extends AccountBase {
+  socket: LiveSocket;
   profile: Profile;
   sessions: Sessions;
   recorder: Recorder;
@@ -18,12 +21,14 @@ export interface Account extends AccountBase {
 /** A sign-in passes the user that the server answered with. A relaunch has theirs in SQLite. */
 export function openAccount(device: Device, id: string, user?: User): Account {
   const base = openAccountBase(device, id);
+  const socket = createSocket(base);
   const profile = createProfile(base, user);
   const sessions = createSessions(base);
   const recorder = createRecorder(base, profile, sessions);
 
   return {
     ...base,
+    socket,
     profile,
     sessions,
     recorder,

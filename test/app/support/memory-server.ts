@@ -30,7 +30,12 @@ export const faults = {
       Response.json({ error: { code: 'fault', message } }, { status, headers: HEADERS }),
 };
 
-/** Stores whatever it is sent, and checks nothing. Hand its `fetch` to a phone. */
+/** A WebSocket that never opens. */
+class UnansweredSocket extends EventTarget {
+  close() {}
+}
+
+/** Stores whatever it is sent, and checks nothing. Hand its `fetch` and `WebSocket` to a phone. */
 export function createMemoryServer() {
   const user = { id: 'mover', displayName: 'Mover', weightKg: null, timeZone: 'UTC' };
   const sessions = new Map();
@@ -74,6 +79,7 @@ export function createMemoryServer() {
 
   const server = {
     url: 'http://memory.test',
+    WebSocket: UnansweredSocket,
     user,
     sessions,
     /** Every write that was tried, as "PUT /sessions/…". */

@@ -63,7 +63,8 @@ export async function phoneOf(server, user, options = {}) {
 /** A phone that is signed in to an in-memory server of its own. */
 export async function moverInMemory() {
   const server = createMemoryServer();
-  const mover = await launchServices(server.url, { fetch: server.fetch });
+  const { url, fetch, WebSocket } = server;
+  const mover = await launchServices(url, { fetch, WebSocket });
   await mover.wayfellow.auth.verifyCode('mover@wayfellow.test', '123456');
   await mover.sync();
   server.writes.length = 0;
