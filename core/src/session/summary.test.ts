@@ -18,11 +18,32 @@ test('a steady kilometre in five minutes is 1,000 m at 5:00 and 57 kcal', () => 
   expect({ ...figures, pace }).toMatchObject({ distanceM: 1000, pace: '5:00', calories: 57 });
 });
 
-test('a thumbnail has at most 60 points', () => {
-  const zigzag = new Outing().repeat(50, (on) =>
-    on.go({ east: 90, seconds: 30 }).go({ north: 90, seconds: 30 }),
-  );
-  expect(summarise(zigzag).thumbnail.flatMap(decodeLine).length).toBeLessThanOrEqual(60);
+describe('a thumbnail', () => {
+  function pointsAfterLaps(laps: number): number {
+    const roundTheBlock = new Outing().repeat(laps, (on) =>
+      on
+        .go({ east: 90, seconds: 30 })
+        .go({ north: 90, seconds: 30 })
+        .go({ east: -90, seconds: 30 })
+        .go({ north: -90, seconds: 30 }),
+    );
+    return summarise(roundTheBlock).thumbnail.flatMap(decodeLine).length;
+  }
+
+  test('keeps every corner of 25 laps', () => {
+    expect(pointsAfterLaps(25)).toBeGreaterThan(25 * 4);
+  });
+
+  test('has at most 300 points', () => {
+    expect(pointsAfterLaps(100)).toBeLessThanOrEqual(300);
+  });
+
+  test('leaves out bends too small to see', () => {
+    const zigzag = new Outing().repeat(100, (on) =>
+      on.go({ east: 90, seconds: 30 }).go({ north: 90, seconds: 30 }),
+    );
+    expect(summarise(zigzag).thumbnail.flatMap(decodeLine).length).toBeLessThan(5);
+  });
 });
 
 describe('calories', () => {

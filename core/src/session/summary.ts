@@ -3,6 +3,7 @@ import type { ActivityType } from '../activity';
 import { DEFAULT_WEIGHT_KG, MIN_SESSION_M, MIN_SESSION_SECONDS } from '../limits';
 import { linesToDraw } from '../meter/lines';
 import type { Measurement, Totals } from '../meter/measurement';
+import { outlineOf } from '../track/thin';
 import { encodeLine } from '../track/wire';
 import { averageSpeedMps, speedIn } from '../units';
 import { bestEfforts, EFFORT_DISTANCES_M, fastestSeconds } from './efforts';
@@ -13,7 +14,8 @@ const FASTEST_KM_ON_FOOT_SECONDS = 130;
 /** Enough that sprints with rests aren't one impossible kilometre, too little to hide a drive. */
 const PAUSE_ALLOWANCE_SECONDS = 5;
 const FASTEST_RIDE_KMH = 60;
-const THUMBNAIL_POINTS = 60;
+/** Enough for 25 laps of a track to stay round. */
+const MAX_THUMBNAIL_POINTS = 300;
 
 export const UNRANKED_REASONS = ['tooFastOnFoot', 'tooFastRide'] as const;
 export type UnrankedReason = (typeof UNRANKED_REASONS)[number];
@@ -40,7 +42,7 @@ export function summariseSession(
     calories: estimateCalories(type, movingSeconds, weightKg),
     unrankedReason,
     bestEfforts: unrankedReason ? {} : bestEfforts(measurement),
-    thumbnail: linesToDraw(measurement, THUMBNAIL_POINTS).map(encodeLine),
+    thumbnail: outlineOf(linesToDraw(measurement, MAX_THUMBNAIL_POINTS)).map(encodeLine),
   };
 }
 

@@ -1,6 +1,6 @@
 import simplify from 'simplify-js';
 import type { LatLng } from './fix';
-import { offsetFrom } from './geo';
+import { metresBetween, offsetFrom } from './geo';
 import type { Offset } from './geo';
 
 const FINEST_TOLERANCE_M = 1;
@@ -9,6 +9,8 @@ const TOLERANCE_GROWTH = 1.5;
 const CANDIDATES_PER_POINT = 8;
 /** Douglas-Peucker is recursive, and quadratic on a zigzag, so it gets a line in pieces. */
 const PIECE_POINTS = 250;
+/** A bend smaller than this share of a track's reach is under half a pixel on its thumbnail. */
+const THUMBNAIL_DETAIL = 1 / 100;
 
 interface Plotted<Point> extends Offset {
   point: Point;
@@ -31,6 +33,19 @@ export function thinLines<Point extends LatLng>(
     toleranceM *= TOLERANCE_GROWTH;
   } while (pointCount(plotted) > maxPoints);
   return plotted.map((line) => line.map(({ point }) => point));
+}
+
+/** Drops the bends that a thumbnail is too small to show, so only a track of many laps stays long. */
+export function outlineOf(lines: readonly (readonly LatLng[])[]): LatLng[][] {
+  const [start, ...rest] = lines.flat();
+  if (!start) return [];
+  const reachM = rest.reduce(
+    (farthestM, point) => Math.max(farthestM, metresBetween(start, point)),
+    0,
+  );
+  return lines.map((line) =>
+    simplifyInPieces(plot(line), reachM * THUMBNAIL_DETAIL).map(({ point }) => point),
+  );
 }
 
 function longest<Line extends readonly unknown[]>(lines: readonly Line[], count: number): Line[] {
