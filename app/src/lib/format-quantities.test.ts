@@ -1,26 +1,28 @@
 import { expect, test } from 'vitest';
 import { i18n } from '@/locales/i18n';
-import { quantityFormats } from './format-quantities';
+import { quantityFormats, type Quantity } from './format-quantities';
 
 const t = i18n.getFixedT('en', 'units');
 const metric = quantityFormats(t, 'metric');
 const imperial = quantityFormats(t, 'imperial');
 
+const written = ({ value, unit }: Quantity) => `${value} ${unit}`;
+
 test('a distance is written in the mover’s units', () => {
-  expect([metric.distance(5000).text, imperial.distance(5000).text]).toEqual([
+  expect([written(metric.distance(5000)), written(imperial.distance(5000))]).toEqual([
     '5.00 km',
     '3.11 mi',
   ]);
 });
 
 test('a run has a pace', () => {
-  const paces = [metric, imperial].map((format) => format.tempo('run', 1000 / 300).text);
+  const paces = [metric, imperial].map((format) => written(format.tempo('run', 1000 / 300)));
 
   expect(paces).toEqual(['5:00 /km', '8:03 /mi']);
 });
 
 test('a ride has a speed', () => {
-  const speeds = [metric, imperial].map((format) => format.tempo('ride', 10).text);
+  const speeds = [metric, imperial].map((format) => written(format.tempo('ride', 10)));
 
   expect(speeds).toEqual(['36.0 km/h', '22.4 mph']);
 });
@@ -30,7 +32,7 @@ test('a screen reader hears words in place of a pace’s placeholder', () => {
 });
 
 test('a height just below sea level has no minus sign', () => {
-  expect(metric.climb(-0.3).text).toBe('0 m');
+  expect(written(metric.climb(-0.3))).toBe('0 m');
 });
 
 test('a duration that rounds up to the hour carries into it', () => {

@@ -45,6 +45,7 @@ export interface QuantityFormats {
 
 type Measure = 'distance' | 'pace' | 'speed' | 'height' | 'energy' | 'time';
 
+const NO_BREAK_SPACE = '\u00a0';
 const SPEED_PLACEHOLDER = '–.–';
 /** From this many kilometres, miles or hours, a total drops its tenths. */
 const LARGE_TOTAL = 100;
@@ -74,7 +75,7 @@ export function quantityFormats(t: TFunction<'units'>, units: Units): QuantityFo
   function quantity(measure: Measure, value: string): Quantity {
     const unit = t(`${units}.${measure}.symbol`);
     const spoken = t(`${units}.${measure}.spoken`, { value });
-    return { value, unit, text: `${value} ${unit}`, spoken };
+    return { value, unit, text: `${value}${NO_BREAK_SPACE}${unit}`, spoken };
   }
 
   function total(measure: Measure, amount: number): Quantity {
