@@ -18,7 +18,9 @@ const UNCOMPILED_PACKAGES = [
 function projectFor(platform) {
   const babel = {
     presets: ['babel-preset-expo'],
-    caller: { name: 'metro', bundler: 'jest', platform },
+    caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
+    babelrc: false,
+    configFile: false,
   };
   return {
     displayName: platform,
@@ -28,7 +30,10 @@ function projectFor(platform) {
     testEnvironment: '<rootDir>/test/support/jest-environment.js',
     setupFilesAfterEnv: ['<rootDir>/test/support/jest-setup.ts'],
     transform: { '\\.[jt]sx?$': ['babel-jest', babel], '\\.mjs$': ['babel-jest', babel] },
-    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
+      '/Renderer/implementations/',
+    ],
   };
 }
 
