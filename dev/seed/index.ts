@@ -3,6 +3,7 @@ import type { SimulatedClock } from '../stand-ins/clock';
 import { seedAccounts } from './accounts.seed';
 import { seedChat } from './chat.seed';
 import { Demo } from './demo';
+import { seedEvents } from './events.seed';
 import { seedGroups } from './groups.seed';
 import { seedChallenges, seedSteps } from './habits.seed';
 import { seedSessions } from './sessions.seed';
@@ -11,6 +12,7 @@ import { seedSessions } from './sessions.seed';
 const SEEDS: ((demo: Demo) => Promise<void>)[] = [
   seedAccounts,
   seedGroups,
+  seedEvents,
   seedSessions,
   seedChat,
   seedSteps,

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { type ActivityType, encodeSegments, type Fix, localDateOf } from '@wayfellow/core';
 import { addMinutes } from 'date-fns/addMinutes';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
@@ -80,6 +79,8 @@ export async function seedSessions(demo: Demo): Promise<void> {
     if (stayedHome || endedAt > now) continue;
 
     const { api } = await demo.signIn(habit.who);
+    // A fixed id, so that a seed that was interrupted and runs again doubles nothing.
+    const id = `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`;
     const json = {
       type: habit.type,
       title: habit.title,
@@ -88,8 +89,6 @@ export async function seedSessions(demo: Demo): Promise<void> {
       localDate: localDateOf(startedAt),
       segments: encodeSegments([fixes], startedAt),
     };
-    await demo.earlier(now - endedAt, () =>
-      api.sessions[':id'].$put({ param: { id: randomUUID() }, json }),
-    );
+    await demo.earlier(now - endedAt, () => api.sessions[':id'].$put({ param: { id }, json }));
   }
 }
