@@ -1,0 +1,41 @@
+import type { Group } from '@wayfellow/server/schemas/group.schema';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Segments } from '@/components/Segments';
+import { FixedPage } from '@/layouts/FixedPage';
+import { GroupMenu } from './GroupMenu';
+import { LeaderboardTab } from './LeaderboardTab';
+import { MembersTab } from './MembersTab';
+
+const TABS = ['leaderboard', 'members'] as const;
+
+export type GroupTab = (typeof TABS)[number];
+
+interface GroupTabsProps {
+  group: Group;
+  tab: GroupTab;
+  onTabChange(tab: GroupTab): void;
+}
+
+/** A group as its members see it. */
+export function GroupTabs({ group, tab, onTabChange }: GroupTabsProps): ReactNode {
+  const { t } = useTranslation('groups');
+  return (
+    <FixedPage>
+      <GroupMenu group={group} onChooseAdmin={() => onTabChange('members')} />
+      <View className="px-4 pt-3">
+        <Segments
+          label={t('tabs.label')}
+          options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
+          value={tab}
+          onChange={onTabChange}
+        />
+      </View>
+      <View className="flex-1">
+        {tab === 'leaderboard' && <LeaderboardTab groupId={group.id} />}
+        {tab === 'members' && <MembersTab group={group} />}
+      </View>
+    </FixedPage>
+  );
+}
