@@ -4,7 +4,17 @@ import { withInfoPlist } from 'expo/config-plugins';
 const androidMapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 const iosMapsKey = process.env.GOOGLE_MAPS_IOS_KEY;
 
+/** The host of the server's PUBLIC_URL. Without it, an invite link opens its landing page. */
+const linkHost = process.env.INVITE_LINK_HOST;
+
 const APP_ID = 'app.wayfellow';
+
+const inviteLinkFilter = {
+  action: 'VIEW',
+  autoVerify: true,
+  category: ['BROWSABLE', 'DEFAULT'],
+  data: { scheme: 'https', host: linkHost, pathPrefix: '/join/' },
+};
 
 const config: ExpoConfig = {
   name: 'Wayfellow',
@@ -15,10 +25,14 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './src/assets/icon.png',
-  ios: { bundleIdentifier: APP_ID },
+  ios: {
+    bundleIdentifier: APP_ID,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
+  },
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: './src/assets/adaptive-icon.png', backgroundColor: '#0A6FDB' },
+    intentFilters: linkHost ? [inviteLinkFilter] : undefined,
     // A backup would restore the location task's registration without its recording.
     allowBackup: false,
     permissions: [

@@ -9,6 +9,7 @@ export * from './dates';
 export * from './events/fields';
 export * from './events/state';
 export * from './events/verdict';
+export * from './group/coordinates';
 export * from './group/fields';
 export * from './group/invite-code';
 export * from './group/search-box';

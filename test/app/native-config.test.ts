@@ -17,12 +17,13 @@ const { stdout } = await promisify(execFile)(
       API_URL: 'https://api.wayfellow.test/',
       GOOGLE_MAPS_ANDROID_KEY: 'android-key',
       GOOGLE_MAPS_IOS_KEY: '',
+      INVITE_LINK_HOST: 'wayfellow.test',
     },
   },
 );
 const { extra, _internal } = JSON.parse(stdout);
 const { manifest } = _internal.modResults.android.manifest;
-const { infoPlist } = _internal.modResults.ios;
+const { entitlements, infoPlist } = _internal.modResults.ios;
 
 describe("Android's manifest", () => {
   const permissionsWhere = (toolsNode) =>
@@ -89,6 +90,27 @@ describe('Info.plist', () => {
 
   test.each(['NSMicrophoneUsageDescription', 'NSFaceIDUsageDescription'])('has no %s', (key) => {
     expect(infoPlist).not.toHaveProperty(key);
+  });
+});
+
+describe('invite links', () => {
+  test('iOS is associated with their host', () => {
+    expect(entitlements['com.apple.developer.associated-domains']).toEqual([
+      'applinks:wayfellow.test',
+    ]);
+  });
+
+  test('Android verifies their host, and opens only its join path', () => {
+    const filters = manifest.application[0].activity[0]['intent-filter'];
+    const verified = filters.find(({ $ }) => $?.['android:autoVerify'] === 'true');
+
+    expect(verified.data.map(({ $ }) => $)).toEqual([
+      {
+        'android:scheme': 'https',
+        'android:host': 'wayfellow.test',
+        'android:pathPrefix': '/join/',
+      },
+    ]);
   });
 });
 

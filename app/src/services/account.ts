@@ -1,6 +1,10 @@
 import type { Device } from '@/device/device';
 import { openAccountBase } from './account-base';
 import type { AccountBase } from './account-base';
+import { createGroups } from './groups/groups.service';
+import type { Groups } from './groups/groups.service';
+import { createInvites } from './groups/invites.service';
+import type { Invites } from './groups/invites.service';
 import { createProfile } from './profile.service';
 import type { Profile, User } from './profile.service';
 import { createRecorder } from './recorder/recorder.service';
@@ -14,6 +18,8 @@ import type { LiveSocket } from './socket/socket.service';
 export interface Account extends AccountBase {
   socket: LiveSocket;
   profile: Profile;
+  groups: Groups;
+  invites: Invites;
   sessions: Sessions;
   recorder: Recorder;
 }
@@ -30,6 +36,8 @@ export function openAccount(device: Device, id: string, user?: User): Account {
     ...base,
     socket,
     profile,
+    groups: createGroups(base, socket),
+    invites: createInvites(base),
     sessions,
     recorder,
   };
