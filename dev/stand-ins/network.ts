@@ -37,16 +37,16 @@ export class SimulatedNetwork implements Network {
   /** Going offline or being killed mid-request loses the reply, though the server has acted. */
   fetch: typeof fetch = async (input, init) => {
     const { fetch } = this.transport;
-    await this.requireSignal();
+    this.requireSignal();
     try {
       return await fetch(input, init);
     } finally {
-      await this.requireSignal();
+      this.requireSignal();
     }
   };
 
   openSocket = (url: string, listener: SocketListener): Socket => {
-    if (!this.process.isAlive || !this.isOnline()) return this.refuseSocket(listener);
+    if (this.isCutOff()) return this.refuseSocket(listener);
 
     const socket = new this.transport.WebSocket(url);
     this.sockets.set(socket, listener);
@@ -66,10 +66,12 @@ export class SimulatedNetwork implements Network {
     }
   }
 
-  private async requireSignal(): Promise<void> {
-    // A killed app's code is still in memory here, so it is left waiting for ever.
-    if (!this.process.isAlive) await new Promise(() => undefined);
-    if (!this.isOnline()) throw new TypeError('Network request failed');
+  private isCutOff(): boolean {
+    return !this.process.isAlive || !this.isOnline();
+  }
+
+  private requireSignal(): void {
+    if (this.isCutOff()) throw new TypeError('Network request failed');
   }
 
   private refuseSocket(listener: SocketListener): Socket {

@@ -16,7 +16,7 @@ export interface PhoneOptions extends Transport, Pick<Device, 'apiUrl' | 'views'
   disk?: Disk;
 }
 
-export interface Stretch {
+interface Stretch {
   distanceM: number;
   seconds: number;
 }
