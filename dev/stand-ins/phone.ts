@@ -43,7 +43,6 @@ export class SimulatedPhone {
   readonly clock: MovableClock;
   readonly store: PhoneStore;
   private disk: Disk;
-  private lastFixAt = -Infinity;
   private running: Running | null = null;
 
   static async create(options: PhoneOptions): Promise<SimulatedPhone> {
@@ -126,8 +125,7 @@ export class SimulatedPhone {
       this.set({ travelledM: startM + (distanceM * elapsed) / seconds });
 
       const fix = fixAt(this.state, t);
-      if (fix && t !== this.lastFixAt) batch.push(fix);
-      this.lastFixAt = t;
+      if (fix) batch.push(fix);
       if (batch.length === batchSize) this.deliver(batch.splice(0));
     }
     this.deliver(batch);
