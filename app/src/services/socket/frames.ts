@@ -5,13 +5,11 @@ export type { ServerFrame };
 
 export type FrameType = ServerFrame['type'];
 
-type FrameOf<Type extends FrameType> = Extract<ServerFrame, { type: Type }>;
-
-export type FrameData<Type extends FrameType> = FrameOf<Type>['data'];
+export type FrameData<Type extends FrameType> = Extract<ServerFrame, { type: Type }>['data'];
 
 export function isFrame<Type extends FrameType>(
   frame: ServerFrame,
   type: Type,
-): frame is FrameOf<Type> {
+): frame is ServerFrame & { data: FrameData<Type> } {
   return frame.type === type;
 }

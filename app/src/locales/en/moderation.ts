@@ -1,0 +1,30 @@
+export const moderation = {
+  report: {
+    title: { message: 'Report message', user: 'Report {{name}}', group: 'Report {{name}}' },
+    about: {
+      message: 'Our team will read it. {{name}} won’t be told who reported it.',
+      user: 'Our team will look into it. They won’t be told who reported them.',
+      group: 'Our team will look into it. Its admins won’t be told who reported it.',
+    },
+    label: 'What’s wrong?',
+    send: 'Send report',
+    thanks: 'Thanks. We’ll look into it.',
+    queued: 'Your report will be sent when you’re back online.',
+  },
+  block: {
+    question: 'Block {{name}}?',
+    consequence:
+      'You won’t see their messages in any group, and they won’t be told. You can unblock them from your profile.',
+    confirm: 'Block',
+    done: '{{name}} is blocked',
+    undone: '{{name}} is unblocked',
+  },
+  blocked: {
+    title: 'Blocked people',
+    about: 'You don’t see these people’s messages. They can still see yours.',
+    unnamed: 'Unnamed mover',
+    unblock: 'Unblock',
+    emptyTitle: 'Nobody is blocked',
+    emptyMessage: 'To block someone, press and hold one of their messages.',
+  },
+} as const;

@@ -1,0 +1,103 @@
+import { createStore } from 'zustand/vanilla';
+import type { StoreApi } from 'zustand/vanilla';
+import { addChat, CHATS } from '@/database/chats.table';
+import { selectMessagesFrom, selectStoredRange } from '@/database/messages.table';
+import type { Message, SeqRange } from '@/database/messages.table';
+import type { AccountBase } from '../account-base';
+import type { Blocks } from '../blocks.service';
+import type { ChatList } from './chat-list';
+import type { History } from './history';
+import type { Unsent, UnsentMessage } from './unsent';
+
+const PAGE_SIZE = 50;
+
+export interface ChatContent {
+  /** Oldest first. */
+  messages: Message[];
+  unsent: UnsentMessage[];
+  hasOlder: boolean;
+}
+
+export interface Fetching {
+  isFetching: boolean;
+  /** Why the last try failed, or null. */
+  error: unknown;
+}
+
+/** The part of a chat that is on screen. It shows what is stored, then fetches the same afresh. */
+export interface ChatWindow {
+  fetches: StoreApi<{ update: Fetching; older: Fetching }>;
+  read(): ChatContent;
+  /** Brings new messages, and hidden ones, blocks and deleted users, up to date. */
+  update(): Promise<void>;
+  showOlder(): Promise<void>;
+}
+
+interface ChatParts {
+  blocks: Blocks;
+  history: History;
+  list: ChatList;
+  unsent: Unsent;
+}
+
+const pageEndingAt = (to: number): SeqRange => ({ from: Math.max(to - PAGE_SIZE + 1, 1), to });
+
+export function createChatWindow(
+  { database }: AccountBase,
+  { blocks, history, list, unsent }: ChatParts,
+  groupId: string,
+): ChatWindow {
+  const fetches = createStore<{ update: Fetching; older: Fetching }>(() => ({
+    update: { isFetching: true, error: null },
+    older: { isFetching: false, error: null },
+  }));
+  let firstSeq = pageEndingAt(selectStoredRange(database, groupId)?.to ?? 0).from;
+
+  function shownRange(): SeqRange | null {
+    const stored = selectStoredRange(database, groupId);
+    return stored && { from: Math.max(stored.from, firstSeq), to: stored.to };
+  }
+
+  async function track(name: 'update' | 'older', work: () => Promise<void>): Promise<void> {
+    fetches.setState({ [name]: { isFetching: true, error: null } });
+    try {
+      await work();
+      fetches.setState({ [name]: { isFetching: false, error: null } });
+    } catch (error) {
+      fetches.setState({ [name]: { isFetching: false, error } });
+    }
+  }
+
+  async function update(): Promise<void> {
+    const shown = shownRange();
+    addChat(database, groupId);
+    await list.pull();
+    await Promise.all([
+      history.catchUp(groupId),
+      shown && history.fetchRange(groupId, shown),
+      history.dropHidden(groupId),
+      blocks.pull(),
+    ]);
+  }
+
+  async function showOlder(): Promise<void> {
+    const shown = shownRange();
+    if (!shown || shown.from === 1 || fetches.getState().older.isFetching) return;
+    const page = pageEndingAt(shown.from - 1);
+    firstSeq = page.from;
+    database.touch(CHATS);
+    await track('older', () => history.fetchRange(groupId, page));
+  }
+
+  function read(): ChatContent {
+    const blockedIds = new Set<string | null>(blocks.list().map(({ userId }) => userId));
+    const stored = selectMessagesFrom(database, groupId, firstSeq);
+    return {
+      messages: stored.filter(({ authorId }) => !blockedIds.has(authorId)),
+      unsent: unsent.inChat(groupId),
+      hasOlder: (shownRange()?.from ?? 1) > 1,
+    };
+  }
+
+  return { fetches, read, update: () => track('update', update), showOlder };
+}
