@@ -23,6 +23,8 @@ export interface Write {
   body?: object;
   /** Goes after that record's earlier writes, unless the server has refused one of them. */
   waitsFor?: RecordKey;
+  /** Writes in one lane go in order, though of different records. A refused one holds up none. */
+  lane?: string;
 }
 
 export interface QueuedWrite extends Pick<Write, 'method' | 'path'> {
@@ -33,15 +35,16 @@ export interface QueuedWrite extends Pick<Write, 'method' | 'path'> {
 }
 
 export function insertWrite(database: AccountDatabase, write: Write): void {
-  const { record, waitsFor, method, path, body } = write;
+  const { record, waitsFor, lane, method, path, body } = write;
   database.run(
-    `INSERT INTO outbox (kind, record_id, waits_for_kind, waits_for_id, method, path, body)
-     VALUES (?, ?, ?, ?, ?, ?, ?)`,
+    `INSERT INTO outbox (kind, record_id, waits_for_kind, waits_for_id, lane, method, path, body)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
     [
       record.kind,
       record.id,
       waitsFor?.kind ?? null,
       waitsFor?.id ?? null,
+      lane ?? null,
       method,
       path,
       body ? JSON.stringify(body) : null,
@@ -65,6 +68,9 @@ export function selectNextWrite(database: AccountDatabase, afterId: number): Que
            AND id < candidate.id
          GROUP BY record_id HAVING COUNT(refusal) = 0
        )
+       AND NOT EXISTS (
+         SELECT 1 FROM outbox WHERE lane = candidate.lane AND id < candidate.id AND refusal IS NULL
+       )
      ORDER BY id LIMIT 1`,
     [afterId],
   );
@@ -86,6 +92,11 @@ export function selectLastBody<Body>(database: AccountDatabase, record: RecordKe
     [record.kind, record.id],
   );
   return row?.body ? JSON.parse(row.body) : null;
+}
+
+export function selectLaneBodies<Body>(database: AccountDatabase, lane: string): Body[] {
+  const sql = 'SELECT body FROM outbox WHERE lane = ? ORDER BY id';
+  return database.all<{ body: string }>(sql, [lane]).map(({ body }) => JSON.parse(body));
 }
 
 export function hasQueuedWrite(database: AccountDatabase, record: RecordKey): boolean {

@@ -1,6 +1,10 @@
 import type { Device } from '@/device/device';
 import { openAccountBase } from './account-base';
 import type { AccountBase } from './account-base';
+import { createBlocks } from './blocks.service';
+import type { Blocks } from './blocks.service';
+import { createChats } from './chat/chat.service';
+import type { Chats } from './chat/chat.service';
 import { createGroups } from './groups/groups.service';
 import type { Groups } from './groups/groups.service';
 import { createInvites } from './groups/invites.service';
@@ -9,6 +13,8 @@ import { createProfile } from './profile.service';
 import type { Profile, User } from './profile.service';
 import { createRecorder } from './recorder/recorder.service';
 import type { Recorder } from './recorder/recorder.service';
+import { createReports } from './reports.service';
+import type { Reports } from './reports.service';
 import { createSessions } from './sessions.service';
 import type { Sessions } from './sessions.service';
 import { createSocket } from './socket/socket.service';
@@ -20,6 +26,9 @@ export interface Account extends AccountBase {
   profile: Profile;
   groups: Groups;
   invites: Invites;
+  chat: Chats;
+  blocks: Blocks;
+  reports: Reports;
   sessions: Sessions;
   recorder: Recorder;
 }
@@ -28,6 +37,7 @@ export interface Account extends AccountBase {
 export function openAccount(device: Device, id: string, user?: User): Account {
   const base = openAccountBase(device, id);
   const socket = createSocket(base);
+  const blocks = createBlocks(base, socket);
   const profile = createProfile(base, user);
   const sessions = createSessions(base);
   const recorder = createRecorder(base, profile, sessions);
@@ -38,6 +48,9 @@ export function openAccount(device: Device, id: string, user?: User): Account {
     profile,
     groups: createGroups(base, socket),
     invites: createInvites(base),
+    chat: createChats(base, socket, blocks),
+    blocks,
+    reports: createReports(base),
     sessions,
     recorder,
   };

@@ -3,6 +3,7 @@ import { createOutbox } from './002-outbox';
 import { createSessions } from './003-sessions';
 import { createTrackPoints } from './004-track-points';
 import { createHabits } from './005-habits';
+import { createChats } from './006-chats';
 
 /** A phone remembers how many of these it has run, so add to the end and never edit one. */
 export const MIGRATIONS = [
@@ -11,4 +12,5 @@ export const MIGRATIONS = [
   createSessions,
   createTrackPoints,
   createHabits,
+  createChats,
 ];

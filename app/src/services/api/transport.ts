@@ -2,7 +2,7 @@ import type { Network } from '@/device/network';
 import type { Lifetime } from '../lifetime';
 import { ApiError, failureKindOf } from './api-error';
 
-const BASE_TIMEOUT_MS = 10_000;
+export const BASE_TIMEOUT_MS = 10_000;
 const SLOWEST_UPLOAD_BYTES_PER_MS = 20;
 const OUR_SERVER_HEADER = 'Wayfellow-Api';
 

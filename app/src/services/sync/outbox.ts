@@ -27,6 +27,9 @@ interface ReplyHandlers<Reply> {
   onGone?(id: string): void;
 }
 
+/** Carries a write's JSON by some way other than HTTP, or returns null if it can't just now. */
+type Courier = (body: string) => Promise<unknown> | null;
+
 /** The queue for every write that must survive being offline. */
 export interface Outbox {
   /** Call it in the transaction that makes the local change. One record's writes go in order. */
@@ -35,6 +38,9 @@ export interface Outbox {
   replace(write: Write): void;
   /** Gives a refused record another go. */
   retry(record: RecordKey): void;
+  /** Drops a record's queued writes. */
+  remove(record: RecordKey): void;
+  sendWith(kind: string, courier: Courier): void;
   handleReplies<Reply>(kind: string, handlers: ReplyHandlers<Reply>): void;
   isQueued(record: RecordKey): boolean;
   /** Reads the queue once, and answers for any record of the kind. */
@@ -53,6 +59,7 @@ export function createOutbox(
   transport: Transport,
 ): Outbox {
   const handlersByKind = new Map<string, ReplyHandlers<unknown>>();
+  const couriersByKind = new Map<string, Courier>();
   const work = createListeners<[]>();
   const sent = createListeners<[RecordKey]>();
   let sending: RecordKey | null = null;
@@ -68,7 +75,10 @@ export function createOutbox(
     database.touch(OUTBOX);
   }
 
-  async function request({ method, path, body }: QueuedWrite): Promise<unknown> {
+  async function request({ kind, method, path, body }: QueuedWrite): Promise<unknown> {
+    const carried = body && couriersByKind.get(kind)?.(body);
+    if (carried) return carried;
+
     const content = body === null ? {} : { body, headers: { 'Content-Type': 'application/json' } };
     const response = await transport(device.apiUrl + path, { method, ...content });
     return response.json();
@@ -136,6 +146,8 @@ export function createOutbox(
         insertWrite(database, write);
       }),
     retry: (record) => change(() => clearRefusal(database, record)),
+    remove: (record) => change(() => deleteWritesTo(database, record)),
+    sendWith: (kind, courier) => couriersByKind.set(kind, courier),
     handleReplies: (kind, handlers) => handlersByKind.set(kind, handlers),
     isQueued: (record) => hasQueuedWrite(database, record),
     statuses,

@@ -1,3 +1,4 @@
+import { coalesce } from '@/lib/coalesce';
 import { logFault } from '@/lib/log-fault';
 import { ApiError, isApiFailure } from '../api/api-error';
 import type { Lifetime } from '../lifetime';
@@ -21,20 +22,9 @@ export function createSyncLoop(outbox: Outbox, lifetime: Lifetime): SyncLoop {
   let isPullDue = false;
   let failures = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  let lastRound = Promise.resolve();
-  let isRoundWaiting = false;
-
-  /** Requests that come during a round share the one that follows it. */
-  function requestRound(): Promise<void> {
-    if (!isRoundWaiting) {
-      isRoundWaiting = true;
-      lastRound = lastRound.then(runRound);
-    }
-    return lastRound;
-  }
+  const requestRound = coalesce(runRound);
 
   async function runRound(): Promise<void> {
-    isRoundWaiting = false;
     clearTimeout(retryTimer);
     const shouldPull = isPullDue;
     isPullDue = false;
