@@ -1,0 +1,62 @@
+import { meetsStepGoal } from '@wayfellow/core';
+import { parseISO } from 'date-fns/parseISO';
+import Flame from 'lucide-react-native/icons/flame';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { LIMITED_TEXT_SCALE, Text } from '@/components/Text';
+import { useFormat } from '@/lib/useFormat';
+import type { RecentDay } from '@/services/habits/step-days.service';
+import { ProgressArc } from './ProgressArc';
+
+/** A day's steps against its goal, with a flame if steps or a session made it count. */
+export function DayRing({ day, isToday }: { day: RecentDay; isToday: boolean }): ReactNode {
+  const { t } = useTranslation('habits');
+  const format = useFormat();
+  const { steps, stepGoal, countsForStreak } = day;
+  const midnight = parseISO(day.date);
+  const spoken = t(countsForStreak ? 'steps.streakDay' : 'steps.day', {
+    day: format.day(midnight.getTime()),
+    steps: format.count(steps),
+  });
+
+  return (
+    <View accessible aria-label={spoken} className="flex-1 items-center gap-1">
+      <Text
+        variant="label"
+        tone={isToday ? 'default' : 'muted'}
+        maxFontSizeMultiplier={LIMITED_TEXT_SCALE}
+      >
+        {midnight.toLocaleDateString(undefined, { weekday: 'narrow' })}
+      </Text>
+      <View>
+        <ProgressArc
+          fraction={steps / stepGoal}
+          size={34}
+          strokeWidth={3.5}
+          tone={meetsStepGoal(day) ? 'success' : 'accent'}
+        />
+        {countsForStreak && (
+          <View className="absolute inset-0 items-center justify-center">
+            <Icon icon={Flame} size={15} tone="warning" isFilled />
+          </View>
+        )}
+      </View>
+      <Text
+        variant="caption"
+        tone={isToday ? 'default' : 'muted'}
+        maxFontSizeMultiplier={LIMITED_TEXT_SCALE}
+        className="-mt-1"
+      >
+        {steps < 1000 ? format.count(steps) : t('steps.thousands', { value: thousandsIn(steps) })}
+      </Text>
+    </View>
+  );
+}
+
+/** Rounded down, so that a day just short of its goal doesn't read as the goal. */
+function thousandsIn(steps: number): string {
+  const thousands = steps < 10_000 ? Math.floor(steps / 100) / 10 : Math.floor(steps / 1000);
+  return thousands.toLocaleString();
+}
