@@ -9,6 +9,8 @@ import { createGroups } from './groups/groups.service';
 import type { Groups } from './groups/groups.service';
 import { createInvites } from './groups/invites.service';
 import type { Invites } from './groups/invites.service';
+import { createHabits } from './habits/habits';
+import type { Habits } from './habits/habits';
 import { createProfile } from './profile.service';
 import type { Profile, User } from './profile.service';
 import { createRecorder } from './recorder/recorder.service';
@@ -31,6 +33,7 @@ export interface Account extends AccountBase {
   reports: Reports;
   sessions: Sessions;
   recorder: Recorder;
+  habits: Habits;
 }
 
 /** A sign-in passes the user that the server answered with. A relaunch has theirs in SQLite. */
@@ -53,5 +56,6 @@ export function openAccount(device: Device, id: string, user?: User): Account {
     reports: createReports(base),
     sessions,
     recorder,
+    habits: createHabits(base, profile),
   };
 }
