@@ -6,6 +6,7 @@ import { CHALLENGE_KINDS, CHALLENGE_SCOPES, type ChallengeKind, effortAt } from 
 const MIN_TARGET_M = 100;
 const MAX_TARGET_M = 20_000_000;
 const MAX_SESSIONS_A_WEEK = 21;
+const MAX_WEEKS = 52;
 /** A leap year, and the rest of the deadline's day. */
 const MAX_CHALLENGE_MS = 367 * millisecondsInDay;
 
@@ -16,13 +17,19 @@ const TARGET_RULES: Record<ChallengeKind, { allows(target: number): boolean; mes
   },
   consistency: {
     allows: (target) => Number.isInteger(target) && target >= 1 && target <= MAX_SESSIONS_A_WEEK,
-    message: `Enter a target from 1 to ${MAX_SESSIONS_A_WEEK} sessions a week.`,
+    message: `Enter a whole number of sessions a week, from 1 to ${MAX_SESSIONS_A_WEEK}.`,
   },
   personalBest: {
     allows: (target) => effortAt(target) !== undefined,
     message: 'Choose a target of 1 km, a mile, 5 km, 10 km, a half marathon or a marathon.',
   },
 };
+
+/** A form may ask for a number of weeks in place of a deadline. */
+export const challengeWeeksSchema = z
+  .int(`Enter a whole number of weeks, from 1 to ${MAX_WEEKS}.`)
+  .min(1)
+  .max(MAX_WEEKS);
 
 /** The rules that hold at any time. A form uses `challengeDraftSchemaAt`. */
 export const challengeDraftSchema = z
@@ -31,7 +38,7 @@ export const challengeDraftSchema = z
     groupId: z.uuid().toLowerCase().nullish(),
     kind: z.enum(CHALLENGE_KINDS, 'Choose distance, consistency or a personal best.'),
     activityType: z.enum(ACTIVITY_TYPES, 'Choose run, walk or ride.'),
-    targetValue: z.number('Enter the target as a number.'),
+    targetValue: z.number('Enter the target as a number above zero.'),
     startAt: z.iso.datetime({ offset: true, error: 'Choose when it starts.' }).nullish(),
     deadline: z.iso.datetime({ offset: true, error: 'Choose a deadline.' }),
   })

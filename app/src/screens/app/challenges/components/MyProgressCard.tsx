@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card } from '@/components/Card';
+import { Figure } from '@/components/Figure';
+import { Text } from '@/components/Text';
+import type { Challenge } from '@/stores/challenges.store';
+import { useChallengeText } from '../hooks/useChallengeText';
+import { standingIn } from '../standing';
+import { ChallengeName } from './ChallengeName';
+import { ProgressRing } from './ProgressRing';
+import { StandingTag, toneOf } from './StandingTag';
+
+interface MyProgressCardProps {
+  challenge: Challenge;
+  now: number;
+}
+
+export function MyProgressCard({ challenge, now }: MyProgressCardProps): ReactNode {
+  const text = useChallengeText();
+  const { value, share } = challenge.progress;
+  const standing = standingIn(challenge, now);
+  const tone = toneOf(standing);
+
+  return (
+    <Card className="gap-5 pb-5">
+      <ChallengeName challenge={challenge} tone={tone} />
+      <View className="items-center gap-3">
+        {challenge.takesPart && (
+          <ProgressRing share={share} size={184} thickness={12} tone={tone}>
+            <View className="w-36 flex-row">
+              <Figure
+                label={text.goal(challenge, value)}
+                quantity={text.figure(challenge, value)}
+                size={36}
+              />
+            </View>
+          </ProgressRing>
+        )}
+        <StandingTag standing={standing} deadline={challenge.deadline} now={now} />
+        <Text className="text-center font-medium">{text.next(challenge, standing, now)}</Text>
+      </View>
+    </Card>
+  );
+}
