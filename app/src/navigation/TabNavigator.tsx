@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { useOpenPendingInvite } from '@/screens/app/invites/hooks/useOpenPendingInvite';
 import { BrandSlab } from './components/BrandSlab';
 import { TabSlab } from './components/TabSlab';
 import { tabs, type TabParams } from './tabs';
@@ -7,6 +8,8 @@ import { tabs, type TabParams } from './tabs';
 const Tabs = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator(): ReactNode {
+  useOpenPendingInvite();
+
   return (
     <>
       <BrandSlab />

@@ -1,13 +1,24 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { challengesScreens, type ChallengesParams } from './challenges.screens';
+import { groupsScreens, type GroupsParams } from './groups.screens';
+import { habitsScreens, type HabitsParams } from './habits.screens';
 import { homeScreens, type HomeParams } from './home.screens';
 import type { OnboardingParams } from './onboarding.screens';
 import { profileScreens, type ProfileParams } from './profile.screens';
 import type { ScreenTable } from './screen-table';
 import { sessionsScreens, type SessionsParams } from './sessions.screens';
 
-type SignedInParams = HomeParams & ProfileParams & SessionsParams;
+type SignedInParams = ChallengesParams &
+  GroupsParams &
+  HabitsParams &
+  HomeParams &
+  ProfileParams &
+  SessionsParams;
 
 export const signedInScreens: ScreenTable<SignedInParams> = {
+  ...challengesScreens,
+  ...groupsScreens,
+  ...habitsScreens,
   ...homeScreens,
   ...profileScreens,
   ...sessionsScreens,

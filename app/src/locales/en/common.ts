@@ -12,7 +12,14 @@ export const common = {
   save: 'Save',
   seeAll: 'See all',
   nameOfMine: '{{name}} (you)',
-  tabs: { home: 'Home', history: 'History', start: 'Start', backToSession: 'Back to your session' },
+  tabs: {
+    home: 'Home',
+    history: 'History',
+    groups: 'Groups',
+    compete: 'Compete',
+    start: 'Start',
+    backToSession: 'Back to your session',
+  },
   totals: { distance: 'Distance', sessions: 'Sessions', time: 'Moving' },
   unsaved: {
     title: 'Discard your changes?',

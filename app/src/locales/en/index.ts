@@ -1,8 +1,14 @@
 import { activity } from './activity';
+import { challenges } from './challenges';
+import { chat } from './chat';
 import { common } from './common';
+import { groups } from './groups';
+import { habits } from './habits';
 import { history } from './history';
 import { home } from './home';
+import { invites } from './invites';
 import { map } from './map';
+import { moderation } from './moderation';
 import { onboarding } from './onboarding';
 import { profile } from './profile';
 import { record } from './record';
@@ -10,10 +16,16 @@ import { units } from './units';
 
 export const en = {
   activity,
+  challenges,
+  chat,
   common,
+  groups,
+  habits,
   history,
   home,
+  invites,
   map,
+  moderation,
   onboarding,
   profile,
   record,

@@ -7,6 +7,7 @@ import { Text } from '@/components/Text';
 import { Wordmark } from '@/components/Wordmark';
 import { ScrollPage } from '@/layouts/ScrollPage';
 import type { ScreenProps } from '@/navigation/screens';
+import { PendingInviteNotice } from '@/screens/app/invites/components/PendingInviteNotice';
 import { TrailArtwork } from './components/TrailArtwork';
 import { useOffersPhone } from './hooks/useOffersPhone';
 
@@ -30,6 +31,7 @@ export function IntroScreen({ navigation }: ScreenProps<'Intro'>): ReactNode {
         <View className="items-center pb-1">
           <Wordmark />
         </View>
+        <PendingInviteNotice />
         <TrailArtwork />
         <View className="-mb-6 gap-2 pt-2">
           <Text variant="title" role="heading" className="text-center">

@@ -18,6 +18,7 @@ import { PAGE_PADDING } from '@/layouts/page';
 import { useFormat } from '@/lib/useFormat';
 import { useAccount } from '@/stores/account.store';
 import { useSessionPages } from '@/stores/sessions.store';
+import { RecordsLink } from '../personal-records/components/RecordsLink';
 import { TotalsCard } from './components/TotalsCard';
 import { WeeksCard } from './components/WeeksCard';
 
@@ -52,6 +53,7 @@ export function HistoryScreen(): ReactNode {
       />
       {sessions.length > 0 && <WeeksCard type={type} />}
       {sessions.length > 0 && <TotalsCard type={type} />}
+      {sessions[0] && <RecordsLink type={sessions[0].type} />}
     </View>
   );
 

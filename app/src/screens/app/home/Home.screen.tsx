@@ -1,8 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { OfflineNotice } from '@/components/OfflineNotice';
 import { SignInAgainNotice } from '@/components/SignInAgainNotice';
 import { ScrollPage } from '@/layouts/ScrollPage';
+import { BadgeCelebration } from '../badges/components/BadgeCelebration';
+import { BadgesTile } from '../badges/components/BadgesTile';
+import { ActiveChallenges } from '../challenges/components/ActiveChallenges';
+import { StepsCard } from '../steps/components/StepsCard';
 import { RecentSessions } from './components/RecentSessions';
 import { RunningSessionCard } from './components/RunningSessionCard';
 import { StartButton } from './components/StartButton';
@@ -16,8 +21,14 @@ export function HomeScreen(): ReactNode {
       <SignInAgainNotice />
       <OfflineNotice message={t('offline')} />
       <RunningSessionCard />
-      <WeekCard />
+      <BadgeCelebration />
+      <StepsCard />
       <StartButton />
+      <View className="flex-row gap-3">
+        <BadgesTile />
+      </View>
+      <ActiveChallenges />
+      <WeekCard />
       <RecentSessions />
     </ScrollPage>
   );

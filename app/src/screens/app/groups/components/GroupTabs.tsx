@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Segments } from '@/components/Segments';
 import { FixedPage } from '@/layouts/FixedPage';
+import { GroupChallengesTab } from '../../challenges/components/GroupChallengesTab';
 import { GroupMenu } from './GroupMenu';
 import { LeaderboardTab } from './LeaderboardTab';
 import { MembersTab } from './MembersTab';
 
-const TABS = ['leaderboard', 'members'] as const;
+const TABS = ['leaderboard', 'challenges', 'members'] as const;
 
 export type GroupTab = (typeof TABS)[number];
 
@@ -34,6 +35,9 @@ export function GroupTabs({ group, tab, onTabChange }: GroupTabsProps): ReactNod
       </View>
       <View className="flex-1">
         {tab === 'leaderboard' && <LeaderboardTab groupId={group.id} />}
+        {tab === 'challenges' && (
+          <GroupChallengesTab groupId={group.id} isAdmin={group.myRole === 'admin'} />
+        )}
         {tab === 'members' && <MembersTab group={group} />}
       </View>
     </FixedPage>
