@@ -14,7 +14,7 @@ interface PagedListProps<Item> {
   keyOf(item: Item): string;
   renderItem(item: Item): ReactElement;
   header?: ReactElement;
-  empty: ReactElement;
+  empty?: ReactElement;
 }
 
 function Gap(): ReactNode {

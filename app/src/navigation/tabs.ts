@@ -14,7 +14,7 @@ export type TabParams = {
   Home: undefined;
   History: undefined;
   Groups: undefined;
-  Compete: undefined;
+  Compete: { section: 'challenges' | 'events' } | undefined;
 };
 
 export interface Tab {
