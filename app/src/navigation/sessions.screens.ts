@@ -3,10 +3,11 @@ import { SessionDetailScreen } from '@/screens/app/history/SessionDetail.screen'
 import { PickerScreen } from '@/screens/app/record/Picker.screen';
 import { RecordScreen } from '@/screens/app/record/Record.screen';
 import { SummaryScreen } from '@/screens/app/record/Summary.screen';
+import type { Aim } from '@/services/recorder/recording';
 import type { ScreenTable } from './screen-table';
 
 export type SessionsParams = {
-  Picker: { type?: ActivityType } | undefined;
+  Picker: ({ type?: ActivityType } & Partial<Aim>) | undefined;
   Record: undefined;
   Summary: undefined;
   SessionDetail: { id: string };

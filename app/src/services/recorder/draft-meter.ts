@@ -16,7 +16,7 @@ export class DraftMeter {
 
   progress(now: number, signal: GpsSignal): RecordingProgress {
     const { setup, timeline, fixes, lastFixAt, isStorageFull } = this.draft;
-    const { id, type, routeId, weightKg } = setup;
+    const { id, type, aim, weightKg } = setup;
     const { currentSpeedMps, ...totals } = this.caughtUp().figures();
     const state = stateOf(timeline);
     const endedAt = endOf(timeline, lastFixAt);
@@ -24,7 +24,7 @@ export class DraftMeter {
     return {
       id,
       type,
-      routeId,
+      ...aim,
       weightKg,
       state,
       startedAt: timeline.startedAt,

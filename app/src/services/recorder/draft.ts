@@ -4,6 +4,7 @@ import type { AccountDatabase } from '@/database/account-database';
 import { documentNamed } from '@/database/documents.table';
 import { deleteFixes, insertFixes, selectFixes } from '@/database/track-points.table';
 import { logFault } from '@/lib/log-fault';
+import type { Aim } from './recording';
 import { stretchAt } from './timeline';
 import type { Timeline } from './timeline';
 
@@ -18,7 +19,7 @@ const FIXES_PER_WRITE = 100;
 export interface DraftSetup {
   id: string;
   type: ActivityType;
-  routeId: string | null;
+  aim: Aim;
   weightKg: number | null;
   localDate: string;
   /** Android's notification, kept so that a relaunch can revive the location task. */

@@ -14,14 +14,14 @@ import type { DraftSetup } from './draft';
 import { DraftMeter } from './draft-meter';
 import { signalOf } from './gps-signal';
 import type { HeardFix } from './gps-signal';
-import type { Recording, RecordingProgress } from './recording';
+import type { Aim, Recording, RecordingProgress } from './recording';
 import { applyTimeLimit, finishAt, pauseAt, resumeAt, startTimeline } from './timeline';
 import type { Timeline } from './timeline';
 
 const REDRAW_EVERY_MS = 1000;
 const UNDRAWN: LiveLine = { history: [], tail: [] };
 
-type StartOptions = Pick<DraftSetup, 'type' | 'notice'> & { routeId?: string | null };
+type StartOptions = Pick<DraftSetup, 'type' | 'notice'> & Partial<Aim>;
 
 export interface Recorder {
   /** For screens. In the background it changes only when the recording's state does. */
@@ -110,12 +110,14 @@ export function createRecorder(base: AccountBase, profile: Profile, sessions: Se
     }
   }
 
-  async function start({ type, routeId = null, notice }: StartOptions): Promise<void> {
+  async function start(options: StartOptions): Promise<void> {
     if (live) return;
+    const { type, notice, routeId = null, workoutId = null, eventId = null } = options;
+    const aim = { routeId, workoutId, eventId };
     const now = clock.now();
     const { weightKg } = profile.store.getState();
     const localDate = localDateOf(now);
-    const setup = { id: device.newUuid(), type, routeId, weightKg, localDate, notice };
+    const setup = { id: device.newUuid(), type, aim, weightKg, localDate, notice };
     // The draft comes first, because a task that delivers fixes to no recording is stopped.
     live = measured(Draft.begin(database, setup, startTimeline(now)));
     try {
@@ -129,10 +131,10 @@ export function createRecorder(base: AccountBase, profile: Profile, sessions: Se
 
   function save(title: string | null): string {
     const { draft, meter } = requireLive();
-    const { startedAt, endedAt, canSave } = progressOf({ draft, meter });
+    const { startedAt, endedAt, canSave, routeId } = progressOf({ draft, meter });
     if (endedAt === null || !canSave) throw new Error('The recording is unfinished or too short.');
 
-    const { id, type, routeId, weightKg, localDate } = draft.setup;
+    const { id, type, weightKg, localDate } = draft.setup;
     const figures = summariseSession(type, meter.measurement(), weightKg);
     const details = { id, type, title, startedAt, endedAt, localDate, weightKg, routeId };
     const segments = encodeSegments(draft.segments(), startedAt);

@@ -2,11 +2,17 @@ import type { ActivityType, Fix, LiveLine } from '@wayfellow/core';
 
 export type GpsSignal = 'searching' | 'weak' | 'good';
 
+/** What a recording was started on, if anything. */
+export interface Aim {
+  routeId: string | null;
+  workoutId: string | null;
+  eventId: string | null;
+}
+
 /** Where a recording has got to. Instants are epoch milliseconds. */
-export interface RecordingProgress {
+export interface RecordingProgress extends Aim {
   id: string;
   type: ActivityType;
-  routeId: string | null;
   weightKg: number | null;
   state: 'recording' | 'paused' | 'finished';
   startedAt: number;

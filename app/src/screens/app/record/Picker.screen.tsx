@@ -23,7 +23,10 @@ export function PickerScreen({ navigation, route }: ScreenProps<'Picker'>): Reac
   const [latest] = useRecentSessions(1);
   const [type, setType] = useState(route.params?.type ?? latest?.type ?? 'run');
   const [lastOfType] = useSessionPages(type).sessions;
-  const { access, stage, isBusy, checkAccess, start, answerBackground } = useStartRecording(type);
+  const { access, stage, isBusy, checkAccess, start, answerBackground } = useStartRecording(
+    type,
+    route.params,
+  );
   const settings = useSettingsAction();
   const hasRecording = useRecordingState() !== null;
 

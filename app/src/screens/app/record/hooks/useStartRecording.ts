@@ -2,6 +2,7 @@ import type { ActivityType } from '@wayfellow/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LocationAccess } from '@/device/location';
+import type { Aim } from '@/services/recorder/recording';
 import { useAccount } from '@/stores/account.store';
 import { useWayfellow } from '@/stores/wayfellow.store';
 import { useLocationAccess } from './useLocationAccess';
@@ -20,7 +21,7 @@ interface StartRecording {
 }
 
 /** Asks for location, explains background location once on each phone, and starts the recorder. */
-export function useStartRecording(type: ActivityType): StartRecording {
+export function useStartRecording(type: ActivityType, aim?: Partial<Aim>): StartRecording {
   const { t } = useTranslation('record');
   const { location, preferences } = useWayfellow().device;
   const { recorder } = useAccount();
@@ -46,7 +47,7 @@ export function useStartRecording(type: ActivityType): StartRecording {
   async function recordIfAllowed(granted: LocationAccess): Promise<void> {
     if (granted === 'always' || granted === 'whileInUse') {
       const notice = { title: t(`notification.title.${type}`), body: t('notification.body') };
-      await recorder.start({ type, notice });
+      await recorder.start({ ...aim, type, notice });
     } else {
       setStage('choosing');
     }
