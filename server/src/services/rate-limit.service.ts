@@ -1,5 +1,6 @@
 import { RateLimiterMySQL, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Backend } from '../backend';
+import type { Sql } from '../lib/database';
 import { keyedHash } from '../lib/hash';
 import { Refusal, tryAgainIn } from '../lib/refusal';
 
@@ -28,6 +29,12 @@ export async function requireTriesLeft(
 ): Promise<void> {
   const count = await limiterFor(backend, limit).get(keyedHash(backend.settings.AUTH_SECRET, who));
   if (count?.remainingPoints === 0) throw pastLimit(limit, count);
+}
+
+/** Drops the counts of `who` under every limit. A key is a limit's name, a colon and their hash. */
+export async function forgetTriesOf(sql: Sql, { settings }: Backend, who: string): Promise<void> {
+  const hash = keyedHash(settings.AUTH_SECRET, who);
+  await sql.run('DELETE FROM rate_limits WHERE `key` LIKE ?', [`%:${hash}`]);
 }
 
 export async function forgetOldRateLimits({ db }: Backend): Promise<void> {
