@@ -8,7 +8,8 @@ const PRESSABLE = /^(button|tab|radio|link|switch|checkbox)$/;
 /** Of several with the same name, the last lies on top, as a dialog does. */
 export async function press(name) {
   const controls = await screen.findAllByRole(PRESSABLE, { name, disabled: false });
-  await act(async () => fireEvent.press(controls.at(-1)));
+  // Not the handler's promise, which may be waiting for the answer to a dialog.
+  await act(async () => void fireEvent.press(controls.at(-1)));
 }
 
 export async function fill(label, text) {

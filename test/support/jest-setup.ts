@@ -15,6 +15,8 @@ jest.mock(
 
 // The source is what Metro bundles. The CommonJS build loads every native module in React Native.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
+// Mocked views have no native handle, and a sheet warns when its scroll view lacks one.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 
 // Nothing is laid out here, and a list with no height draws no rows. FlashList's own jestSetup
 // does the same, but also replaces the list with an export that it no longer has.
