@@ -1,5 +1,7 @@
 import { createRoute } from '@hono/zod-openapi';
+import { deletedSchema } from '../schemas/common.schema';
 import { profileEditSchema, profileSchema } from '../schemas/user.schema';
+import { deleteAccount } from '../services/account-deletion.service';
 import { editProfile } from '../services/user.service';
 import { createRouter, jsonBody, replies, signedIn } from './router';
 
@@ -22,4 +24,17 @@ export const profileRoutes = createRouter()
       responses: replies('My changed profile', profileSchema),
     }),
     async (c) => c.json(await editProfile(c.var.backend, c.var.user.id, c.req.valid('json'))),
+  )
+  .openapi(
+    createRoute({
+      ...signedIn,
+      method: 'delete',
+      path: '/me',
+      responses: replies('My account is gone', deletedSchema),
+    }),
+    async (c) => {
+      const { id } = c.var.user;
+      await deleteAccount(c.var.backend, id);
+      return c.json({ id });
+    },
   );
