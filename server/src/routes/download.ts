@@ -1,5 +1,6 @@
 import { createMiddleware } from 'hono/factory';
 import type { Backend } from '../backend';
+import { fileNameOf } from '../lib/file-name';
 import type { User } from '../schemas/user.schema';
 import { holderOfLink } from '../services/download-link.service';
 
@@ -15,14 +16,13 @@ export const byDownloadLink = {
   }),
 };
 
-/** Makes a browser save the reply, under the letters and digits of a title in any script. */
+/** Makes a browser save the reply, in a file named after the title. */
 export function attachmentHeaders(
   title: string,
   extension: string,
   contentType: string,
 ): Record<string, string> {
-  const stem = title.match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu)?.join('-') ?? 'wayfellow';
-  const fileName = encodeURIComponent(`${stem}.${extension}`);
+  const fileName = encodeURIComponent(fileNameOf(title, extension));
   return {
     'Content-Type': contentType,
     'Content-Disposition': `attachment; filename="wayfellow.${extension}"; filename*=UTF-8''${fileName}`,
