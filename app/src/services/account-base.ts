@@ -33,9 +33,13 @@ export interface AccountBase {
   sync: SyncLoop;
 }
 
+export function databaseNameOf(accountId: string): string {
+  return `account-${accountId}.db`;
+}
+
 export function openAccountBase(device: Device, id: string): AccountBase {
   const lifetime = createLifetime();
-  const database = openAccountDatabase(device.openDatabase(`account-${id}.db`));
+  const database = openAccountDatabase(device.openDatabase(databaseNameOf(id)));
   const credentials = createCredentials(device.secrets, id);
   const transport = signedTransport(createTransport(device.network, lifetime), credentials);
   const api = createApiClient(device.apiUrl, transport);

@@ -5,6 +5,7 @@ import { chatRoutes } from './chat.route';
 import { entrantRoutes } from './entrant.route';
 import { eventResultRoutes } from './event-result.route';
 import { eventRoutes } from './event.route';
+import { exportRoutes } from './export.route';
 import { groupRoutes } from './group.route';
 import { guideRoutes } from './guide.route';
 import { habitRoutes } from './habit.route';
@@ -21,6 +22,7 @@ export const api = createRouter()
   .route('/', healthRoutes)
   .route('/', authRoutes)
   .route('/', profileRoutes)
+  .route('/', exportRoutes)
   .route('/', sessionRoutes)
   .route('/', habitRoutes)
   .route('/', challengeRoutes)
