@@ -5,7 +5,9 @@ export type { ServerFrame };
 
 export type FrameType = ServerFrame['type'];
 
-export type FrameData<Type extends FrameType> = Extract<ServerFrame, { type: Type }>['data'];
+type DataByType = { [Frame in ServerFrame as Frame['type']]: Frame['data'] };
+
+export type FrameData<Type extends FrameType> = DataByType[Type];
 
 export function isFrame<Type extends FrameType>(
   frame: ServerFrame,
