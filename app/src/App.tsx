@@ -17,12 +17,14 @@ import { SignedIn } from '@/navigation/SignedIn';
 import { SignedOut } from '@/navigation/SignedOut';
 import type { Wayfellow } from '@/services/wayfellow';
 import { AccountProvider } from '@/stores/account.store';
+import { useThemeAtLaunch } from '@/stores/theme.store';
 import { useSignIn, WayfellowProvider } from '@/stores/wayfellow.store';
 
 const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
 const HERO_UI_CONFIG = { devInfo: { stylingPrinciples: false } };
 
 export function App({ wayfellow }: { wayfellow: Wayfellow }): ReactNode {
+  useThemeAtLaunch(wayfellow.device.preferences);
   const [hasFonts, fontError] = useFonts(FONTS);
   // The splash screen stays until something is drawn. If the fonts fail, the system's will do.
   if (!hasFonts && !fontError) return null;
