@@ -1,7 +1,13 @@
+import type { InfiniteData } from '@tanstack/react-query';
 import type { ReportTargetType } from '@wayfellow/core';
+import type { InferResponseType } from 'hono/client';
 import { selectLaneBodies } from '@/database/outbox.table';
 import type { RecordKey, SyncStatus } from '@/database/outbox.table';
 import type { AccountBase } from './account-base';
+import type { ApiClient } from './api/api-client';
+import { refetchAfresh } from './api/refetch-afresh';
+
+export const FILED_REPORTS_KEY = ['reports'];
 
 const KIND = 'report';
 const LANE = 'reports';
@@ -17,6 +23,9 @@ type ReportBody = ReportContent & { clientId: string };
 
 export type QueuedReport = ReportBody & SyncStatus;
 
+export type FiledReport = InferResponseType<ApiClient['reports']['$post'], 200>;
+export type FiledReports = InfiniteData<InferResponseType<ApiClient['reports']['$get'], 200>>;
+
 export interface Reports {
   file(report: ReportContent): void;
   /** Those that the server doesn't have yet, oldest first. */
@@ -27,7 +36,24 @@ export interface Reports {
 
 const recordOf = (clientId: string): RecordKey => ({ kind: KIND, id: clientId });
 
-export function createReports({ database, device, outbox }: AccountBase): Reports {
+function withNewest(filed: FiledReports, report: FiledReport): FiledReports {
+  const pages = filed.pages.map(({ items, next }, index) => {
+    const others = items.filter(({ id }) => id !== report.id);
+    return { items: index === 0 ? [report, ...others] : others, next };
+  });
+  return { ...filed, pages };
+}
+
+export function createReports({ database, device, outbox, queryClient }: AccountBase): Reports {
+  outbox.handleReplies<FiledReport>(KIND, {
+    // It joins the filed ones as it leaves the queue, so it never vanishes from the screen.
+    onSynced(report) {
+      const filed = queryClient.getQueryData<FiledReports>(FILED_REPORTS_KEY);
+      if (filed) queryClient.setQueryData(FILED_REPORTS_KEY, withNewest(filed, report));
+      void refetchAfresh(queryClient, FILED_REPORTS_KEY);
+    },
+  });
+
   return {
     file(report) {
       const body: ReportBody = { ...report, clientId: device.newUuid() };
