@@ -8,7 +8,7 @@ import { useLocalQuery } from './local-query.store';
 
 const TOPICS = [BLOCKS];
 
-interface Person {
+export interface Person {
   id: string;
   name: string;
 }

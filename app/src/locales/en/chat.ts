@@ -3,11 +3,13 @@ export const chat = {
   beginning: 'This is the start of the chat',
   showOlder: 'Show earlier messages',
   unread: 'New messages',
+  unreadCount_one: '{{count}} unread message',
+  unreadCount_other: '{{count}} unread messages',
   toLatest: 'Go to the latest message',
   me: 'You',
   deletedUser: 'Deleted user',
   routeDeleted: 'This route was deleted',
-  spoken: '{{name}}: {{text}}, {{status}}',
+  routeOf: 'Route · {{distance}}',
   status: {
     offline: 'Offline. Messages will send when you’re back.',
     reconnecting: 'Reconnecting…',
@@ -28,10 +30,10 @@ export const chat = {
     over_other: '{{count, number}} characters over the limit of {{limit, number}}',
   },
   menu: {
+    label: 'Message options',
     copy: 'Copy text',
     copied: 'Copied',
     report: 'Report message',
-    block: 'Block {{name}}',
   },
-  discard: { title: 'Delete this message?', message: 'It was never sent, so nobody has seen it.' },
+  discard: { title: 'Delete this message?', message: 'It hasn’t been sent yet, and won’t be.' },
 } as const;

@@ -1,6 +1,7 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 import type { StoreApi } from 'zustand/vanilla';
-import { addChat, CHATS } from '@/database/chats.table';
+import { addChat, CHATS, selectMarks } from '@/database/chats.table';
 import { selectMessagesFrom, selectStoredRange } from '@/database/messages.table';
 import type { Message, SeqRange } from '@/database/messages.table';
 import type { AccountBase } from '../account-base';
@@ -16,17 +17,28 @@ export interface ChatContent {
   messages: Message[];
   unsent: UnsentMessage[];
   hasOlder: boolean;
+  /** Up to here, no message is missing. */
+  caughtUpSeq: number;
 }
 
 export interface Fetching {
   isFetching: boolean;
   /** Why the last try failed, or null. */
-  error: unknown;
+  error: Error | null;
+}
+
+export interface ChatFetches {
+  update: Fetching;
+  older: Fetching;
+  /** Whether an update has got through since the window opened. */
+  hasUpdated: boolean;
 }
 
 /** The part of a chat that is on screen. It shows what is stored, then fetches the same afresh. */
 export interface ChatWindow {
-  fetches: StoreApi<{ update: Fetching; older: Fetching }>;
+  fetches: StoreApi<ChatFetches>;
+  unreadAtOpening: SeqRange;
+  /** What hasn't changed since the last read keeps its identity, so it needn't be drawn again. */
   read(): ChatContent;
   /** Brings new messages, and hidden ones, blocks and deleted users, up to date. */
   update(): Promise<void>;
@@ -47,10 +59,13 @@ export function createChatWindow(
   { blocks, history, list, unsent }: ChatParts,
   groupId: string,
 ): ChatWindow {
-  const fetches = createStore<{ update: Fetching; older: Fetching }>(() => ({
+  const fetches = createStore<ChatFetches>(() => ({
     update: { isFetching: true, error: null },
     older: { isFetching: false, error: null },
+    hasUpdated: false,
   }));
+  const { readSeq, lastSeq } = selectMarks(database, groupId) ?? { readSeq: 0, lastSeq: 0 };
+  let lastRead: ChatContent | undefined;
   let firstSeq = pageEndingAt(selectStoredRange(database, groupId)?.to ?? 0).from;
 
   function shownRange(): SeqRange | null {
@@ -60,12 +75,11 @@ export function createChatWindow(
 
   async function track(name: 'update' | 'older', work: () => Promise<void>): Promise<void> {
     fetches.setState({ [name]: { isFetching: true, error: null } });
-    try {
-      await work();
-      fetches.setState({ [name]: { isFetching: false, error: null } });
-    } catch (error) {
-      fetches.setState({ [name]: { isFetching: false, error } });
-    }
+    const error = await work().then(
+      () => null,
+      (failure: Error) => failure,
+    );
+    fetches.setState({ [name]: { isFetching: false, error } });
   }
 
   async function update(): Promise<void> {
@@ -78,6 +92,7 @@ export function createChatWindow(
       history.dropHidden(groupId),
       blocks.pull(),
     ]);
+    fetches.setState({ hasUpdated: true });
   }
 
   async function showOlder(): Promise<void> {
@@ -92,12 +107,20 @@ export function createChatWindow(
   function read(): ChatContent {
     const blockedIds = new Set<string | null>(blocks.list().map(({ userId }) => userId));
     const stored = selectMessagesFrom(database, groupId, firstSeq);
-    return {
+    lastRead = replaceEqualDeep(lastRead, {
       messages: stored.filter(({ authorId }) => !blockedIds.has(authorId)),
       unsent: unsent.inChat(groupId),
       hasOlder: (shownRange()?.from ?? 1) > 1,
-    };
+      caughtUpSeq: selectMarks(database, groupId)?.caughtUpSeq ?? 0,
+    });
+    return lastRead;
   }
 
-  return { fetches, read, update: () => track('update', update), showOlder };
+  return {
+    fetches,
+    unreadAtOpening: { from: readSeq + 1, to: lastSeq },
+    read,
+    update: () => track('update', update),
+    showOlder,
+  };
 }

@@ -1,0 +1,41 @@
+import RouteOff from 'lucide-react-native/icons/route-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { TrackThumbnail } from '@/components/TrackThumbnail';
+
+const CARD_CLASSES = 'flex-row items-center gap-2.5 rounded-2xl bg-surface-secondary';
+
+interface RouteCardProps {
+  name: string;
+  detail: string;
+  thumbnail: string[];
+}
+
+export function RouteCard({ name, detail, thumbnail }: RouteCardProps): ReactNode {
+  return (
+    <View className={`${CARD_CLASSES} pr-3`}>
+      <TrackThumbnail polylines={thumbnail} size={76} />
+      <View className="shrink py-2">
+        <Text variant="strong" numberOfLines={2}>
+          {name}
+        </Text>
+        <Text variant="detail">{detail}</Text>
+      </View>
+    </View>
+  );
+}
+
+export function DeletedRouteCard(): ReactNode {
+  const { t } = useTranslation('chat');
+  return (
+    <View className={`${CARD_CLASSES} p-3`}>
+      <Icon icon={RouteOff} tone="muted" />
+      <Text variant="detail" className="shrink">
+        {t('routeDeleted')}
+      </Text>
+    </View>
+  );
+}
