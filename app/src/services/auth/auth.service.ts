@@ -11,6 +11,8 @@ import type { Lifetime } from '../lifetime';
 import type { User } from '../profile.service';
 import { onChanceToConnect } from '../sync/chance-to-connect';
 import { tokenKey } from './credentials';
+import { createDeletion } from './deletion';
+import type { Deletion } from './deletion';
 import { createRevocations } from './revocations';
 
 // Not in the keychain: the location task must find the account while the phone is locked.
@@ -29,6 +31,8 @@ export interface Auth {
   verifyCode(contact: string, code: string): Promise<void>;
   /** The account's data, with any unsynced work, stays on the phone for its next sign-in. */
   signOut(): Promise<void>;
+  /** Needs the network. Unsynced work and any recording go with the account. */
+  deleteAccount(): Promise<void>;
 }
 
 export function createAuth(device: Device, lifetime: Lifetime): Auth {
@@ -36,10 +40,12 @@ export function createAuth(device: Device, lifetime: Lifetime): Auth {
   const api = createApiClient(device.apiUrl, transport);
   const revocations = createRevocations(device, transport);
   const store = createStore<SignInState>(() => ({ account: null, needsSignIn: false }));
+  let deletion: Deletion | null = null;
 
   function enter(accountId: string, user?: User): void {
     store.getState().account?.lifetime.end();
     const account = openAccount(device, accountId, user);
+    deletion = createDeletion(account, () => leave(account));
     account.credentials.onRefused(() => {
       if (!account.lifetime.hasEnded()) store.setState({ needsSignIn: true });
     });
@@ -47,8 +53,8 @@ export function createAuth(device: Device, lifetime: Lifetime): Auth {
   }
 
   function leave(account: Account): void {
-    account.recorder.pause();
     account.lifetime.end();
+    deletion = null;
     device.preferences.removeItem(SIGNED_IN_ID);
     store.setState({ account: null, needsSignIn: false });
   }
@@ -75,19 +81,26 @@ export function createAuth(device: Device, lifetime: Lifetime): Auth {
       if (account?.id === user.id) {
         store.setState({ needsSignIn: false });
         account.credentials.renew(token);
-      } else {
-        account?.recorder.pause();
-        enter(user.id, user);
-        device.preferences.setItem(SIGNED_IN_ID, user.id);
+        return;
       }
+
+      // A contact gets a new id only after its account was deleted, as from another phone.
+      const wasDeleted = account?.profile.store.getState().contact === user.contact;
+      if (wasDeleted) await deletion?.wipe();
+      else account?.recorder.pause();
+      enter(user.id, user);
+      device.preferences.setItem(SIGNED_IN_ID, user.id);
     },
 
     async signOut() {
       const { account } = store.getState();
       if (!account) return;
+      account.recorder.pause();
       leave(account);
       await Promise.all([device.location.stop(), revocations.retireTokenOf(account.id)]);
       await revocations.revokeRetired();
     },
+
+    deleteAccount: async () => deletion?.request(),
   };
 }
