@@ -19,6 +19,11 @@ export interface Profile {
   /** The user as the server last had them, with any queued changes on top. */
   store: StoreApi<User>;
   update(changes: ProfileChanges): void;
+  /** The server's reason, while it has refused the queued changes. */
+  refusal(): string | null;
+  retryChanges(): void;
+  /** Goes back to the profile as the server has it. */
+  undoChanges(): void;
 }
 
 export function createProfile(base: AccountBase, signedInUser?: User): Profile {
@@ -69,6 +74,12 @@ export function createProfile(base: AccountBase, signedInUser?: User): Profile {
     update(changes) {
       const body = { ...queuedChanges(), ...changes };
       outbox.replace({ record, method: 'PATCH', path: '/me', body });
+      publish();
+    },
+    refusal: () => outbox.statuses(record.kind)(record.id).syncError,
+    retryChanges: () => outbox.retry(record),
+    undoChanges() {
+      outbox.remove(record);
       publish();
     },
   };
