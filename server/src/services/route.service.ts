@@ -12,7 +12,8 @@ import {
 } from './revision.service';
 import { lockUser } from './user.service';
 
-const ROUTE_COLUMNS = 'id, name, polyline, distance_m AS distanceM, created_at AS createdAt';
+const ROUTE_COLUMNS = `id, name, polyline, distance_m AS distanceM, created_at AS createdAt,
+  source_session_id AS sourceSessionId`;
 
 interface RouteRow extends Omit<Route, 'createdAt'> {
   createdAt: Date;
@@ -50,7 +51,7 @@ export async function uploadRoute(
   { db, clock }: Backend,
   ownerId: string,
   id: string,
-  { name, polyline }: RouteUpload,
+  { name, polyline, sourceSessionId = null }: RouteUpload,
 ): Promise<Route> {
   const points = decodeLine(polyline);
   if (points.length < 2 || points.length > MAX_ROUTE_POINTS) {
@@ -64,10 +65,12 @@ export async function uploadRoute(
     await refuseIfDeleted(tx, ownerId, 'route', id);
 
     const revision = await nextRevision(tx, ownerId);
+    const now = new Date(clock.now());
     const inserted = await tx.run(
-      `INSERT INTO routes (id, owner_id, name, polyline, distance_m, revision, created_at)
-       VALUES (?, ?, ?, ?, ?, ?, ?) ON DUPLICATE KEY UPDATE id = id`,
-      [id, ownerId, name, polyline, lineLengthM(points), revision, new Date(clock.now())],
+      `INSERT INTO routes
+         (id, owner_id, name, polyline, distance_m, source_session_id, revision, created_at)
+       VALUES (?, ?, ?, ?, ?, ?, ?, ?) ON DUPLICATE KEY UPDATE id = id`,
+      [id, ownerId, name, polyline, lineLengthM(points), sourceSessionId, revision, now],
     );
     if (!inserted) throw idTaken('route');
     return getRoute(tx, ownerId, id);

@@ -85,8 +85,8 @@ async function insertTrimmed(tx: Transaction, route: Route): Promise<void> {
   );
 }
 
-function wholeView(route: Route): RouteView {
-  return { ...route, pieces: [route.polyline], whole: true };
+function wholeView({ id, name, createdAt, distanceM, polyline }: Route): RouteView {
+  return { id, name, createdAt, distanceM, polyline, pieces: [polyline], whole: true };
 }
 
 /** It leaves out the whole distance too, which would tell how far the ends lie from the cuts. */
