@@ -89,6 +89,7 @@ export function putSession(database: AccountDatabase, session: StoredSession): v
 export function deleteSession(database: AccountDatabase, id: string): void {
   database.run('DELETE FROM sessions WHERE id = ?', [id]);
   database.run('DELETE FROM session_tracks WHERE session_id = ?', [id]);
+  database.run('DELETE FROM route_runs WHERE session_id = ?', [id]);
 }
 
 export function selectTrack(database: AccountDatabase, id: string): WireSegment[] | null {

@@ -5,6 +5,7 @@ import { habitsScreens, type HabitsParams } from './habits.screens';
 import { homeScreens, type HomeParams } from './home.screens';
 import type { OnboardingParams } from './onboarding.screens';
 import { profileScreens, type ProfileParams } from './profile.screens';
+import { routesScreens, type RoutesParams } from './routes.screens';
 import type { ScreenTable } from './screen-table';
 import { sessionsScreens, type SessionsParams } from './sessions.screens';
 
@@ -13,6 +14,7 @@ type SignedInParams = ChallengesParams &
   HabitsParams &
   HomeParams &
   ProfileParams &
+  RoutesParams &
   SessionsParams;
 
 export const signedInScreens: ScreenTable<SignedInParams> = {
@@ -21,6 +23,7 @@ export const signedInScreens: ScreenTable<SignedInParams> = {
   ...habitsScreens,
   ...homeScreens,
   ...profileScreens,
+  ...routesScreens,
   ...sessionsScreens,
 };
 

@@ -17,6 +17,10 @@ import { createRecorder } from './recorder/recorder.service';
 import type { Recorder } from './recorder/recorder.service';
 import { createReports } from './reports.service';
 import type { Reports } from './reports.service';
+import { createRouteTimes } from './routes/route-times.service';
+import type { RouteTimes } from './routes/route-times.service';
+import { createRoutes } from './routes/routes.service';
+import type { Routes } from './routes/routes.service';
 import { createSessions } from './sessions.service';
 import type { Sessions } from './sessions.service';
 import { createSocket } from './socket/socket.service';
@@ -32,6 +36,8 @@ export interface Account extends AccountBase {
   blocks: Blocks;
   reports: Reports;
   sessions: Sessions;
+  routes: Routes;
+  routeTimes: RouteTimes;
   recorder: Recorder;
   habits: Habits;
 }
@@ -43,6 +49,8 @@ export function openAccount(device: Device, id: string, user?: User): Account {
   const blocks = createBlocks(base, socket);
   const profile = createProfile(base, user);
   const sessions = createSessions(base);
+  const routes = createRoutes(base);
+  const routeTimes = createRouteTimes(base, routes, sessions);
   const recorder = createRecorder(base, profile, sessions);
 
   return {
@@ -55,6 +63,8 @@ export function openAccount(device: Device, id: string, user?: User): Account {
     blocks,
     reports: createReports(base),
     sessions,
+    routes,
+    routeTimes,
     recorder,
     habits: createHabits(base, profile),
   };

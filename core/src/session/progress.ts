@@ -21,7 +21,10 @@ export function progressAt(points: readonly Progress[], distanceM: number): Prog
   return interpolate(points[index - 1] ?? to, to, reachedM);
 }
 
-export function firstIndexReaching(points: readonly Progress[], distanceM: number): number {
+export function firstIndexReaching(
+  points: readonly { distanceM: number }[],
+  distanceM: number,
+): number {
   let low = 0;
   let high = points.length;
   while (low < high) {

@@ -15,7 +15,7 @@ const FASTEST_KM_ON_FOOT_SECONDS = 130;
 const PAUSE_ALLOWANCE_SECONDS = 5;
 const FASTEST_RIDE_KMH = 60;
 /** Enough for 25 laps of a track to stay round. */
-const MAX_THUMBNAIL_POINTS = 300;
+export const MAX_THUMBNAIL_POINTS = 300;
 
 export const UNRANKED_REASONS = ['tooFastOnFoot', 'tooFastRide'] as const;
 export type UnrankedReason = (typeof UNRANKED_REASONS)[number];

@@ -12,6 +12,7 @@ import { moderation } from './moderation';
 import { onboarding } from './onboarding';
 import { profile } from './profile';
 import { record } from './record';
+import { routes } from './routes';
 import { units } from './units';
 
 export const en = {
@@ -29,5 +30,6 @@ export const en = {
   onboarding,
   profile,
   record,
+  routes,
   units,
 };

@@ -84,6 +84,12 @@ export class Draft {
     return segments.filter((segment) => segment.length > 0);
   }
 
+  /** The fixes later than an instant, each with the number of pauses before it. */
+  fixesAfter(instant: number): { fix: Fix; segment: number }[] {
+    const later = this.fixes.slice(this.fixes.findLastIndex(({ t }) => t <= instant) + 1);
+    return later.map((fix) => ({ fix, segment: stretchAt(this.timeline, fix.t) }));
+  }
+
   /** Removes it from SQLite, in one transaction with whatever takes its place. */
   erase(storeReplacement?: () => void): void {
     this.database.write(RECORDING, () => {

@@ -32,6 +32,7 @@ export interface Recorder {
   resume(): void;
   finish(): void;
   measure(): Measurement;
+  fixesAfter: Draft['fixesAfter'];
   /** Answers with the session's id. If it throws, the recording is as it was. */
   save(title: string | null): string;
   discard(): void;
@@ -166,6 +167,7 @@ export function createRecorder(base: AccountBase, profile: Profile, sessions: Se
     resume: () => advance(resumeAt),
     finish: () => advance(finishAt),
     measure: () => requireLive().meter.measurement(),
+    fixesAfter: (instant) => requireLive().draft.fixesAfter(instant),
     save,
     discard: () => end(),
     onFixes,
