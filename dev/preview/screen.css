@@ -10,6 +10,11 @@ div[style*='safe-area-inset-top'] {
   padding-bottom: var(--inset-bottom) !important;
 }
 
+/* On a phone, a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* CSS has no box-none. */
 .pointer-events-box-none {
   pointer-events: none;

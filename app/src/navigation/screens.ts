@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { challengesScreens, type ChallengesParams } from './challenges.screens';
+import { chatScreens, type ChatParams } from './chat.screens';
 import { groupsScreens, type GroupsParams } from './groups.screens';
 import { habitsScreens, type HabitsParams } from './habits.screens';
 import { homeScreens, type HomeParams } from './home.screens';
@@ -10,6 +11,7 @@ import type { ScreenTable } from './screen-table';
 import { sessionsScreens, type SessionsParams } from './sessions.screens';
 
 type SignedInParams = ChallengesParams &
+  ChatParams &
   GroupsParams &
   HabitsParams &
   HomeParams &
@@ -19,6 +21,7 @@ type SignedInParams = ChallengesParams &
 
 export const signedInScreens: ScreenTable<SignedInParams> = {
   ...challengesScreens,
+  ...chatScreens,
   ...groupsScreens,
   ...habitsScreens,
   ...homeScreens,

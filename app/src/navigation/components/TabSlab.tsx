@@ -7,15 +7,19 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { UnreadBadge } from '@/components/UnreadBadge';
+import { useUnreadTotal } from '@/stores/chat.store';
 import { useRecordingState } from '@/stores/recorder.store';
 import { recordingScreenFor } from '../recording-screen';
 import { tabs, type Tab } from '../tabs';
 
 export function TabSlab({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const unreadTotal = useUnreadTotal();
   const buttons = tabs.map((tab, index) => (
     <TabButton
       key={tab.name}
       tab={tab}
+      unread={tab.name === 'Groups' ? unreadTotal : 0}
       isSelected={index === state.index}
       onPress={() => navigation.navigate(tab.name)}
     />
@@ -35,11 +39,12 @@ export function TabSlab({ state, navigation, insets }: BottomTabBarProps): React
 
 interface TabButtonProps {
   tab: Tab;
+  unread: number;
   isSelected: boolean;
   onPress(): void;
 }
 
-function TabButton({ tab, isSelected, onPress }: TabButtonProps): ReactNode {
+function TabButton({ tab, unread, isSelected, onPress }: TabButtonProps): ReactNode {
   const { i18n } = useTranslation();
   const title = tab.title(i18n.t);
   const tone = isSelected ? 'default' : 'muted';
@@ -47,6 +52,7 @@ function TabButton({ tab, isSelected, onPress }: TabButtonProps): ReactNode {
     <Pressable
       role="tab"
       aria-label={title}
+      aria-valuetext={unread > 0 ? i18n.t('chat:unreadCount', { count: unread }) : undefined}
       aria-selected={isSelected}
       // As in the system's tab bar, the label keeps its size and a long press enlarges it.
       accessibilityShowsLargeContentViewer
@@ -63,6 +69,11 @@ function TabButton({ tab, isSelected, onPress }: TabButtonProps): ReactNode {
       >
         {title}
       </Text>
+      {unread > 0 && (
+        <View className="absolute top-1.5 left-1/2 ml-1.5">
+          <UnreadBadge count={unread} />
+        </View>
+      )}
     </Pressable>
   );
 }

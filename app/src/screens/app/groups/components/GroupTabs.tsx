@@ -5,11 +5,12 @@ import { View } from 'react-native';
 import { Segments } from '@/components/Segments';
 import { FixedPage } from '@/layouts/FixedPage';
 import { GroupChallengesTab } from '../../challenges/components/GroupChallengesTab';
+import { ChatTab } from '../../chat/components/ChatTab';
 import { GroupMenu } from './GroupMenu';
 import { LeaderboardTab } from './LeaderboardTab';
 import { MembersTab } from './MembersTab';
 
-const TABS = ['leaderboard', 'challenges', 'members'] as const;
+const TABS = ['chat', 'leaderboard', 'challenges', 'members'] as const;
 
 export type GroupTab = (typeof TABS)[number];
 
@@ -34,6 +35,7 @@ export function GroupTabs({ group, tab, onTabChange }: GroupTabsProps): ReactNod
         />
       </View>
       <View className="flex-1">
+        {tab === 'chat' && <ChatTab groupId={group.id} />}
         {tab === 'leaderboard' && <LeaderboardTab groupId={group.id} />}
         {tab === 'challenges' && (
           <GroupChallengesTab groupId={group.id} isAdmin={group.myRole === 'admin'} />
