@@ -12,7 +12,7 @@ import { GroupTabs } from './components/GroupTabs';
 
 /** A member sees the tabs and anyone else the preview, so joining or removal swaps them in place. */
 export function GroupScreen({ navigation, route }: ScreenProps<'Group'>): ReactNode {
-  const { id, tab = 'leaderboard' } = route.params;
+  const { id, tab = 'chat' } = route.params;
   const { t } = useTranslation('groups');
   const { groups } = useAccount();
   const query = useGroup(id);

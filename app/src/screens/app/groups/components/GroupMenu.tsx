@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Group } from '@wayfellow/server/schemas/group.schema';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Flag from 'lucide-react-native/icons/flag';
 import Pencil from 'lucide-react-native/icons/pencil';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
@@ -8,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { ActionSheet } from '@/components/ActionSheet';
 import { IconButton } from '@/components/IconButton';
+import { ReportSheet, type ReportTarget } from '@/components/ReportSheet';
 import { HeaderActions } from '@/layouts/HeaderActions';
 import { useGroupExit } from '../hooks/useGroupExit';
 import type { MenuAction } from '../menu-action';
@@ -20,10 +22,11 @@ interface GroupMenuProps {
 
 export function GroupMenu({ group, onChooseAdmin }: GroupMenuProps): ReactNode {
   const { id, name, myRole, memberCount } = group;
-  const { t } = useTranslation('groups');
+  const { t } = useTranslation(['groups', 'moderation']);
   const navigation = useNavigation();
   const exit = useGroupExit(group, onChooseAdmin);
   const [isOpen, setIsOpen] = useState(false);
+  const [reported, setReported] = useState<ReportTarget | null>(null);
 
   const adminActions: MenuAction[] = [
     {
@@ -37,6 +40,11 @@ export function GroupMenu({ group, onChooseAdmin }: GroupMenuProps): ReactNode {
       onPress: () => navigation.navigate('EditGroup', { id, fields: group }),
     },
   ];
+  const report: MenuAction = {
+    label: t('moderation:report.group'),
+    icon: Flag,
+    onPress: () => setReported({ type: 'group', id, name }),
+  };
 
   function open(): void {
     Keyboard.dismiss();
@@ -53,8 +61,9 @@ export function GroupMenu({ group, onChooseAdmin }: GroupMenuProps): ReactNode {
         onClose={() => setIsOpen(false)}
         title={name}
         description={t('memberCount', { count: memberCount })}
-        actions={[...(myRole === 'admin' ? adminActions : []), exit]}
+        actions={[...(myRole === 'admin' ? adminActions : []), report, exit]}
       />
+      <ReportSheet target={reported} onClose={() => setReported(null)} />
     </>
   );
 }

@@ -15,6 +15,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { Text } from '@/components/Text';
 import { useToasts } from '@/components/useToasts';
 import { ScrollPage } from '@/layouts/ScrollPage';
+import { ReportGroupButton } from '../../chat/components/ReportGroupButton';
 import { GroupEmblem } from './GroupEmblem';
 import { GroupTags } from './GroupTags';
 
@@ -52,6 +53,7 @@ export function GroupPreview({ group, kicker, onJoin }: GroupPreviewProps): Reac
 
   return (
     <ScrollPage footer={footer}>
+      <ReportGroupButton group={group} />
       <OfflineNotice message={t('preview.offline')} />
       <View className="items-center gap-3 px-2 py-3">
         <GroupEmblem group={group} size={96} />

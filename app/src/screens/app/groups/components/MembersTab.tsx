@@ -11,6 +11,7 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { OfflineNotice } from '@/components/OfflineNotice';
 import { PagedList } from '@/components/PagedList';
+import { ReportSheet, type ReportTarget } from '@/components/ReportSheet';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Tag } from '@/components/Tag';
@@ -29,6 +30,7 @@ export function MembersTab({ group }: { group: Group }): ReactNode {
   const query = useMembers(group.id);
   const isLastAdmin = useIsLastAdmin(group.id);
   const [chosen, setChosen] = useState<Member | null>(null);
+  const [reported, setReported] = useState<ReportTarget | null>(null);
   const isAdmin = group.myRole === 'admin';
   const canStepDown = isAdmin && !isLastAdmin;
 
@@ -69,7 +71,15 @@ export function MembersTab({ group }: { group: Group }): ReactNode {
           );
         }}
       />
-      {chosen && <MemberMenu group={group} member={chosen} onClose={() => setChosen(null)} />}
+      {chosen && (
+        <MemberMenu
+          group={group}
+          member={chosen}
+          onReport={setReported}
+          onClose={() => setChosen(null)}
+        />
+      )}
+      <ReportSheet target={reported} onClose={() => setReported(null)} />
     </>
   );
 }

@@ -11,7 +11,9 @@ import { ActionTile } from '@/components/ActionTile';
 import { EmptyState } from '@/components/EmptyState';
 import { OfflineNotice } from '@/components/OfflineNotice';
 import { PagedList } from '@/components/PagedList';
+import { UnreadBadge } from '@/components/UnreadBadge';
 import { EnterCodeSheet } from '@/screens/app/invites/EnterCode.sheet';
+import { useUnreadCount } from '@/stores/chat.store';
 import { useMyGroups } from '@/stores/groups.store';
 import { GroupRow } from './GroupRow';
 
@@ -67,5 +69,12 @@ export function MyGroups({ onFindNearby }: { onFindNearby(): void }): ReactNode 
 
 function MyGroupRow({ group }: { group: Group }): ReactNode {
   const { t } = useTranslation('groups');
-  return <GroupRow group={group} fact={t(`visibility.${group.visibility}`)} />;
+  const unread = useUnreadCount(group.id);
+  return (
+    <GroupRow
+      group={group}
+      fact={t(`visibility.${group.visibility}`)}
+      trailing={unread > 0 ? <UnreadBadge count={unread} /> : undefined}
+    />
+  );
 }
