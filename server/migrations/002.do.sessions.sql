@@ -43,6 +43,7 @@ CREATE TABLE sessions (
 CREATE TABLE tracks (
   session_id CHAR(36) NOT NULL PRIMARY KEY,
   segments_json MEDIUMTEXT NOT NULL,
+  pace_marks_json MEDIUMTEXT NOT NULL,
   FOREIGN KEY (session_id) REFERENCES sessions (id) ON DELETE CASCADE
 ) CHARACTER SET ascii;
 

@@ -1,5 +1,6 @@
 import type { Measurement } from '../meter/measurement';
 import { secondsBetween } from '../track/geo';
+import { simplifyInPieces } from '../track/thin';
 import { DISTANCE_UNIT_M } from '../units';
 import { covers } from './progress';
 
@@ -23,6 +24,12 @@ interface Mark {
   seconds: number;
 }
 
+/** The places where a session's pace changed: enough to time any distance without its track. */
+export type PaceMarks = [metres: number, seconds: number][];
+
+/** At each end of a span, so that its time is right to a second. */
+const PACE_TOLERANCE_SECONDS = 0.4;
+
 export function bestEfforts(measurement: Measurement): BestEfforts {
   const marks = marksOf(measurement, Infinity);
   const efforts: BestEfforts = {};
@@ -45,6 +52,19 @@ export function fastestSeconds(
 ): number | null {
   if (!covers(measurement, distanceM)) return null;
   return fastestSpanSeconds(marksOf(measurement, maxPauseSeconds), distanceM);
+}
+
+export function paceMarksOf(measurement: Measurement): PaceMarks {
+  const toTenths = (value: number): number => Math.round(value * 10) / 10;
+  const curve = marksOf(measurement, Infinity).map((mark) => ({ x: mark.metres, y: mark.seconds }));
+  const corners = simplifyInPieces(curve, PACE_TOLERANCE_SECONDS);
+  return corners.map(({ x, y }) => [toTenths(x), toTenths(y)]);
+}
+
+/** As `fastestSeconds`, for a session that is known to cover the distance. */
+export function fastestByPaceMarks(paceMarks: PaceMarks, distanceM: number): number {
+  const marks = paceMarks.map(([metres, seconds]) => ({ metres, seconds }));
+  return fastestSpanSeconds(marks, distanceM);
 }
 
 function marksOf({ points }: Measurement, maxPauseSeconds: number): Mark[] {

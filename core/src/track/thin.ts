@@ -74,7 +74,7 @@ function plot<Point extends LatLng>(line: readonly Point[]): Plotted<Point>[] {
   });
 }
 
-function simplifyInPieces<Point extends Offset>(line: Point[], toleranceM: number): Point[] {
+export function simplifyInPieces<Point extends Offset>(line: Point[], toleranceM: number): Point[] {
   const kept = new Set<Offset>();
   for (let start = 0; start < line.length; start += PIECE_POINTS) {
     const piece = line.slice(start, start + PIECE_POINTS + 1);

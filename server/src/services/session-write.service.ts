@@ -1,4 +1,10 @@
-import { summariseSession, weekOf, type WireSegment } from '@wayfellow/core';
+import {
+  type PaceMarks,
+  paceMarksOf,
+  summariseSession,
+  weekOf,
+  type WireSegment,
+} from '@wayfellow/core';
 import type { Backend } from '../backend';
 import type { Transaction } from '../lib/database';
 import { idTaken } from '../lib/refusal';
@@ -40,7 +46,7 @@ export async function uploadSession(
       routeId: upload.routeId ? await ownRouteId(tx, userId, upload.routeId) : null,
       ...summariseSession(type, measurement, weightKg),
     };
-    await insertSession(tx, userId, session, upload.segments);
+    await insertSession(tx, userId, session, upload.segments, paceMarksOf(measurement));
     await awardSessionBadges(tx, backend, user, session);
     await recountChallenges(tx, backend, user, session);
     await enterSessionInEvents(tx, backend, userId, session, measurement);
@@ -94,6 +100,7 @@ async function insertSession(
   userId: string,
   session: Session,
   segments: WireSegment[],
+  paceMarks: PaceMarks,
 ): Promise<void> {
   const inserted = await tx.run(
     `INSERT INTO sessions (
@@ -125,8 +132,9 @@ async function insertSession(
     ],
   );
   if (!inserted) throw idTaken('session');
-  await tx.run('INSERT INTO tracks (session_id, segments_json) VALUES (?, ?)', [
+  await tx.run('INSERT INTO tracks (session_id, segments_json, pace_marks_json) VALUES (?, ?, ?)', [
     session.id,
     JSON.stringify(segments),
+    JSON.stringify(paceMarks),
   ]);
 }
