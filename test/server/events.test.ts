@@ -102,9 +102,9 @@ describe('drafts', () => {
     expect((await rival[method](path + rest)).status).toBe(404);
   });
 
-  test.each(['patch', 'delete'])('a published event refuses a %s', async (method) => {
+  test("a published event can't be deleted", async () => {
     const { organiser, path } = await openEvent(server);
-    expect((await organiser[method](path, { distanceM: 5000 })).body.error.code).toBe('not_draft');
+    expect((await organiser.delete(path)).body.error.code).toBe('not_draft');
   });
 });
 
@@ -192,6 +192,7 @@ describe('managing', () => {
     ['patch', '', { registrationOpen: false }],
     ['post', '/start'],
     ['post', '/end'],
+    ['post', '/cancel'],
     ['get', '/entrants'],
     ['post', '/results-link'],
     ['put', '/entrants/:ana/disqualification', { reason: 'A rival' }],

@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import * as z from 'zod';
 import { lineOfText } from '../input/text';
+import type { EventState } from './state';
 
 export const MAX_EVENT_NAME_LENGTH = 60;
 export const MAX_DISQUALIFICATION_REASON_LENGTH = 200;
@@ -34,3 +35,32 @@ export const liveWindowSchema = z
       liveEnd.getTime() - liveStart.getTime() <= MAX_LIVE_DAYS * millisecondsInDay,
     { path: ['liveEnd'], error: `The live window can last ${MAX_LIVE_DAYS} days at most.` },
   );
+
+/** Whichever ends of a window are given must still be to come. */
+export function windowAheadSchema(now: number): z.ZodType<{ liveStart?: Date; liveEnd?: Date }> {
+  return z.object({
+    liveStart: z
+      .date()
+      .min(now + 1, 'That start has already passed.')
+      .optional(),
+    liveEnd: z
+      .date()
+      .min(now + 1, 'That end has already passed.')
+      .optional(),
+  });
+}
+
+const EVERY_FIELD = ['name', 'date', 'activityType', 'distanceM', 'liveStart', 'liveEnd'];
+
+/** Once people have set out, nothing that their results rest on can change. */
+const EDITABLE_FIELDS: Record<EventState, string[]> = {
+  draft: EVERY_FIELD,
+  open: EVERY_FIELD,
+  live: ['name', 'liveEnd'],
+  finished: ['name'],
+  cancelled: [],
+};
+
+export function canEditEvent(state: EventState, field: string): boolean {
+  return EDITABLE_FIELDS[state].includes(field);
+}

@@ -1,8 +1,9 @@
 import type { ActivityType } from '../activity';
 import { UNRANKED_REASONS, type UnrankedReason } from '../session/summary';
-import { type LiveWindow, resultsFinalAt } from './state';
+import { type EventState, type LiveWindow, resultsFinalAt } from './state';
 
 export const MISS_REASONS = [
+  'cancelled',
   'notRegistered',
   'wrongActivity',
   'startedEarly',
@@ -17,6 +18,7 @@ export type MissReason = (typeof MISS_REASONS)[number];
 
 /** An event as the API gives it to one user. */
 export interface EventEntry extends LiveWindow {
+  state: EventState;
   activityType: ActivityType;
   registration: { disqualifiedReason: string | null } | null;
 }
@@ -40,6 +42,7 @@ export function judgeAttempt(event: EventEntry, attempt: EventAttempt): EventVer
   const { startedAt, reachedAt } = attempt;
   const liveEnd = Date.parse(event.liveEnd);
 
+  if (event.state === 'cancelled') return miss('cancelled');
   if (!event.registration) return miss('notRegistered');
   if (attempt.type !== event.activityType) return miss('wrongActivity');
   if (startedAt < Date.parse(event.liveStart)) return miss('startedEarly');

@@ -8,6 +8,7 @@ import {
   eventSchema,
 } from '../schemas/event.schema';
 import {
+  cancelEvent,
   createEvent,
   deleteDraft,
   editEvent,
@@ -94,4 +95,14 @@ export const eventRoutes = createRouter()
       responses: replies('The event, finished as of now', eventDetailSchema),
     }),
     async (c) => c.json(await endEvent(c.var.backend, c.var.user, c.req.valid('param').id)),
+  )
+  .openapi(
+    createRoute({
+      ...signedIn,
+      method: 'post',
+      path: '/events/{id}/cancel',
+      request: { params: idParams },
+      responses: replies('The event, called off', eventDetailSchema),
+    }),
+    async (c) => c.json(await cancelEvent(c.var.backend, c.var.user, c.req.valid('param').id)),
   );

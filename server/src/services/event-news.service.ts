@@ -9,7 +9,7 @@ export async function announceLiveEvents(backend: Backend): Promise<void> {
   const now = new Date(backend.clock.now());
   const events = await backend.db.all<{ id: string; name: string }>(
     `SELECT id, name FROM events
-     WHERE published = TRUE AND live_end > ? AND live_start <= ? AND NOT announced`,
+     WHERE published = TRUE AND live_end > ? AND live_start <= ? AND NOT announced AND NOT cancelled`,
     [now, now],
   );
   for (const { id, name } of events) await announce(backend, id, name);
@@ -21,15 +21,20 @@ async function announce(backend: Backend, eventId: string, name: string): Promis
   const isFirst = await db.run('UPDATE events SET announced = TRUE WHERE id = ?', [eventId]);
   if (!isFirst) return;
 
-  const entrants = await db.all<{ id: string }>(
+  tellEventWatchers(backend, eventId);
+  await pushToEntrants(backend, eventId, name, 'The event is live. Start when you are ready.');
+}
+
+export async function pushToEntrants(
+  backend: Backend,
+  eventId: string,
+  title: string,
+  body: string,
+): Promise<void> {
+  const entrants = await backend.db.all<{ id: string }>(
     'SELECT user_id AS id FROM registrations WHERE event_id = ?',
     [eventId],
   );
-  tellEventWatchers(backend, eventId);
-  await sendPush(backend, {
-    userIds: entrants.map(({ id }) => id),
-    title: name,
-    body: 'The event is live. Start when you are ready.',
-    data: { type: 'event', eventId },
-  });
+  const userIds = entrants.map(({ id }) => id);
+  await sendPush(backend, { userIds, title, body, data: { type: 'event', eventId } });
 }

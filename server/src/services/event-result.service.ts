@@ -86,6 +86,15 @@ export async function settleMovedWindow(
   for (const { userId } of entrants) await settleResult(tx, backend, event, userId);
 }
 
+/** For an event that was called off, or whose terms changed before its start. */
+export async function clearResults(tx: Transaction, eventId: string): Promise<void> {
+  await tx.run(
+    'UPDATE registrations SET result_seconds = NULL, result_distance_m = NULL WHERE event_id = ?',
+    [eventId],
+  );
+  await tx.run('DELETE FROM event_attempts WHERE event_id = ?', [eventId]);
+}
+
 /** Newest first. */
 export async function judgedAttempts(
   sql: Sql,

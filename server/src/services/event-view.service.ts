@@ -22,6 +22,9 @@ const EVENT_VIEWS = `
   LEFT JOIN users ON users.id = events.organiser_id
   LEFT JOIN registrations mine ON mine.event_id = events.id AND mine.user_id = ?`;
 
+/** An event that was called off stays in its entrants' lists, so that they find out. */
+const LISTED = 'published = TRUE AND (NOT cancelled OR mine.user_id IS NOT NULL)';
+
 const SOONEST_FIRST = {
   pastCursor: 'live_start >= ? AND (live_start > ? OR events.id > ?)',
   orderBy: 'live_start, events.id',
@@ -83,14 +86,14 @@ export async function listEvents(
 
 function eventLists(user: User, now: Date): Record<EventListQuery['list'], EventList> {
   return {
-    current: { where: 'published = TRUE AND live_end > ?', params: [now], order: SOONEST_FIRST },
-    upcoming: { where: 'published = TRUE AND live_start > ?', params: [now], order: SOONEST_FIRST },
+    current: { where: `${LISTED} AND live_end > ?`, params: [now], order: SOONEST_FIRST },
+    upcoming: { where: `${LISTED} AND live_start > ?`, params: [now], order: SOONEST_FIRST },
     live: {
-      where: 'published = TRUE AND live_start <= ? AND live_end > ?',
+      where: `${LISTED} AND live_start <= ? AND live_end > ?`,
       params: [now, now],
       order: SOONEST_FIRST,
     },
-    finished: { where: 'published = TRUE AND live_end <= ?', params: [now], order: LATEST_FIRST },
+    finished: { where: `${LISTED} AND live_end <= ?`, params: [now], order: LATEST_FIRST },
     entered: {
       where: 'mine.user_id IS NOT NULL AND published = TRUE AND live_end > ?',
       params: [new Date(now.getTime() - PROVISIONAL_MS)],

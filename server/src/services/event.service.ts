@@ -9,7 +9,7 @@ export const EVENT_COLUMNS = `
   events.id, events.organiser_id AS organiserId, events.name, events.date,
   events.activity_type AS activityType, events.distance_m AS distanceM,
   events.live_start AS liveStart, events.live_end AS liveEnd, events.published,
-  events.registration_open AS registrationOpen`;
+  events.cancelled, events.registration_open AS registrationOpen`;
 
 const EVENT_BY_ID = `SELECT ${EVENT_COLUMNS} FROM events WHERE id = ?`;
 
@@ -20,12 +20,14 @@ export interface EventRow extends Omit<
   liveStart: Date;
   liveEnd: Date;
   published: number;
+  cancelled: number;
   registrationOpen: number;
 }
 
-export function toEvent({ published, ...row }: EventRow, now: number): EventFacts {
+export function toEvent({ published, cancelled, ...row }: EventRow, now: number): EventFacts {
   const window = { liveStart: row.liveStart.toISOString(), liveEnd: row.liveEnd.toISOString() };
-  const state = published ? publishedStateAt(window, now) : 'draft';
+  const publishedState = cancelled ? 'cancelled' : publishedStateAt(window, now);
+  const state = published ? publishedState : 'draft';
   const registrationOpen = state === 'open' && Boolean(row.registrationOpen);
   return { ...row, ...window, state, registrationOpen };
 }
@@ -77,8 +79,15 @@ export function requireStarted({ state }: EventFacts): void {
   }
 }
 
-export function refuseIfFinished({ state }: EventFacts): void {
-  if (state === 'finished') throw new Refusal(409, 'event_finished', 'This event has finished.');
+export function refuseIfCancelled({ state }: EventFacts): void {
+  if (state === 'cancelled')
+    throw new Refusal(409, 'event_cancelled', 'This event was called off.');
+}
+
+export function refuseIfOver(event: EventFacts): void {
+  refuseIfCancelled(event);
+  if (event.state === 'finished')
+    throw new Refusal(409, 'event_finished', 'This event has finished.');
 }
 
 export async function getManagedEvent(

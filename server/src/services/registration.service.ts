@@ -5,7 +5,7 @@ import type { User } from '../schemas/user.schema';
 import { findEntrant } from './entrant.service';
 import { tellEventWatchers } from './event-news.service';
 import { viewEvent } from './event-view.service';
-import { holdEvent, refuseIfFinished, requireVisible } from './event.service';
+import { holdEvent, refuseIfOver, requireVisible } from './event.service';
 import { requireVerified } from './membership.service';
 import { lockUser } from './user.service';
 
@@ -46,7 +46,7 @@ export async function withdrawFromEvent(
     const event = await holdEvent(tx, eventId, backend.clock);
     const entrant = await findEntrant(tx, eventId, user.id);
     if (!entrant) return;
-    refuseIfFinished(event);
+    refuseIfOver(event);
     if (entrant.disqualifiedReason !== null) {
       throw new Refusal(409, 'disqualified', "You can't withdraw after a disqualification.");
     }
