@@ -2,7 +2,6 @@ export const events = {
   sections: { label: 'Challenges or events', challenges: 'Challenges', events: 'Events' },
   state: {
     draft: 'Draft',
-    open: 'Upcoming',
     live: 'Live',
     finished: 'Finished',
     cancelled: 'Called off',
@@ -20,11 +19,9 @@ export const events = {
   unnamed: 'Unnamed mover',
   tag: {
     registered: 'Registered',
-    registrationOpen: 'Registration open',
     registrationClosed: 'Registration closed',
     disqualified: 'Disqualified',
     result: '#{{rank}} · {{time}}',
-    noResult: 'No result',
   },
   list: {
     live: 'Live now',
@@ -78,6 +75,7 @@ export const events = {
   entry: {
     register: 'Register',
     registered: 'You’re registered',
+    youAreIn: 'You’re in',
     comeBack: 'Start from here once the event is live.',
     noResultYet: 'You have no result yet. Your fastest session will count.',
     result: 'Your result',
@@ -96,6 +94,7 @@ export const events = {
   },
   attempts: {
     title: 'Your sessions',
+    showAll: 'Show all',
     counts: 'Your result: {{time}}',
     slower: '{{time}}, slower than your best',
     missed: 'Didn’t count. {{reason}}',
@@ -138,11 +137,10 @@ export const events = {
     },
     otherDistance: { metric: 'Distance in kilometres', imperial: 'Distance in miles' },
     liveStart: 'Live window starts',
-    liveStartHint: 'In your time. Entrants see it in theirs.',
+    windowHint: 'In your time. Entrants see it in theirs.',
     liveEnd: 'Live window ends',
     create: 'Create draft',
     save: 'Save changes',
-    offline: 'You need a connection to save an event.',
     about: {
       open: 'Entrants stay registered, and are notified if the activity, distance or window changes.',
       live: 'The event is live, so only its name and end can change.',
@@ -156,6 +154,7 @@ export const events = {
     download: 'Download results',
     downloadDetail: 'A CSV file, through your browser',
     keep: 'Not now',
+    offline: 'You need a connection to create or change an event.',
   },
   steps: {
     publish: {
@@ -205,6 +204,7 @@ export const events = {
     title: 'Entrants',
     search: 'Find by name',
     none: 'Nobody has registered yet',
+    noResult: 'No result',
     noMatch: 'No entrant has that name',
     registered: 'Registered: {{day}}',
     disqualified: 'Disqualified: {{reason}}',
@@ -223,8 +223,8 @@ export const events = {
     done: '{{name}} is reinstated',
   },
   record: {
-    choose: 'Your live events',
-    aim: '{{kind}}, with the distance to go',
+    aim: 'Count down this live {{kind}}',
+    notLive: 'This won’t count for {{name}}, which isn’t live.',
     wrongActivity: 'This won’t count for {{name}}, which is a {{kind}}.',
     toGo: '{{distance}} to go',
     reached: 'Done in {{time}}',

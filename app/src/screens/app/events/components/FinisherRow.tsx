@@ -1,0 +1,26 @@
+import type { Finisher } from '@wayfellow/server/schemas/event.schema';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LeaderboardRow } from '@/components/LeaderboardRow';
+import { useFormat } from '@/lib/useFormat';
+import { useAccount } from '@/stores/account.store';
+
+interface FinisherRowProps {
+  finisher: Finisher;
+  trailing?: ReactNode;
+}
+
+export function FinisherRow({ finisher, trailing }: FinisherRowProps): ReactNode {
+  const { t } = useTranslation('events');
+  const { id: myId } = useAccount();
+  const format = useFormat();
+  return (
+    <LeaderboardRow
+      rank={finisher.rank}
+      name={finisher.displayName ?? t('unnamed')}
+      value={format.clock(finisher.resultSeconds).text}
+      isMe={finisher.userId === myId}
+      trailing={trailing}
+    />
+  );
+}
