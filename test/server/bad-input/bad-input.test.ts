@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { SOCKET_CLOSE } from '@wayfellow/core';
 import { authFrameSchema, requestFrameSchema } from '@wayfellow/server/schemas/socket.schema';
 import fc from 'fast-check';
@@ -5,6 +6,8 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { toJSONSchema } from 'zod';
 import { connectSocket, openSocket } from '../../support/socket';
 import { suiteServer } from '../../support/suite-server';
+import { sessionUpload } from '../../support/uploads';
+import { awkwardSegment } from './awkward';
 import { foundClub } from './club';
 import { mostly } from './nearly-valid';
 import { jsonTexts, listOperations, requestsFor } from './requests';
@@ -63,6 +66,31 @@ describe.each(SEEDS)('with seed %i', (seed) => {
     const requests = fc.oneof(...keepingTheClub.map((operation) => requestsFor(operation, club)));
 
     await forEachInput(requests, { seed, numRuns: 500 }, expectNoServerError);
+  });
+
+  test('an odd track breaks nothing that stores, shares or exports it', async () => {
+    const { users, real } = await foundClub(server);
+    const [{ token }] = users;
+    const send = (method, address, fields) =>
+      expectNoServerError({ method, address, body: JSON.stringify(fields), token });
+    const upload = sessionUpload({ seconds: 1200, startedAt: real.startedAt[0] });
+
+    await forEachInput(awkwardSegment, { seed, numRuns: 40 }, async (segment) => {
+      const id = randomUUID();
+      await send('PUT', `/sessions/${id}`, { ...upload, segments: [segment] });
+      await send('GET', `/sessions/${id}`);
+      await send('PUT', `/routes/${id}`, { name: 'Odd', polyline: segment.polyline });
+      await send('GET', `/routes/${id}/preview`);
+      await send('POST', `/groups/${real.groupId[0]}/messages`, {
+        clientId: id,
+        text: '',
+        routeId: id,
+      });
+      for (const kind of ['sessions', 'routes']) {
+        const { body } = await users[0].post(`/${kind}/${id}/gpx-link`);
+        if (body.url) await send('GET', body.url.replace(server.backend.settings.PUBLIC_URL, ''));
+      }
+    });
   });
 
   test('a bad frame is no server error, and the socket goes on', async () => {

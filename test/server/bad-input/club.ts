@@ -21,6 +21,12 @@ export async function foundClub(server) {
   await admin.put(`/routes/${routeId}`, { name: 'Canal', polyline });
   const message = await postMessage(admin, group, 'Try this', { routeId });
 
+  const { body: liveEvent } = await admin.post('/events', eventFields(server));
+  await admin.patch(`/events/${liveEvent.id}`, { registrationOpen: true });
+  await member.put(`/events/${liveEvent.id}/registration`);
+  await admin.put(`/events/${liveEvent.id}/registration`);
+  await admin.post(`/events/${liveEvent.id}/start`);
+
   const userIds = [member.id, admin.id, stranger.id];
   const { liveStart, liveEnd } = eventFields(server);
   return {
@@ -29,10 +35,10 @@ export async function foundClub(server) {
     ids: {
       blocks: userIds,
       challenges: [challenge.id],
-      events: [event.id],
+      events: [event.id, liveEvent.id],
       groups: [group.id],
-      routes: [routeId, randomUUID(), randomUUID()],
-      sessions: [sessionId, randomUUID(), randomUUID()],
+      routes: [routeId, randomUUID()],
+      sessions: [sessionId, randomUUID()],
     },
     real: {
       code: [invite.code, '000000'],

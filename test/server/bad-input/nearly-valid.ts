@@ -25,10 +25,11 @@ export function mostly(usual, unusual, odds) {
  * Values for a JSON Schema with most of their fields right, so that the wrong ones reach the
  * services. `real` lists values that exist on the server, by the name of the field that takes them.
  */
-export function nearlyValid(schema, real, name = '') {
+export function nearlyValid(schema, real, name = '', odds = 1) {
   const usual = fitting(schema, real, name);
-  const ofItsType = schema.properties ? usual : mostly(usual, awkward(schema, usual, name), 3);
-  return mostly(ofItsType, fc.jsonValue({ maxDepth: 2 }), 30);
+  const anyJson = fc.jsonValue({ maxDepth: 2 });
+  if (schema.properties || schema.oneOf) return mostly(usual, anyJson, 30);
+  return mostly(usual, mostly(awkward(schema, usual, name), anyJson, 8), odds);
 }
 
 function fitting(schema, real, name) {
@@ -46,10 +47,11 @@ function fitting(schema, real, name) {
   return fc.string({ unit: 'grapheme', minLength: schema.minLength, maxLength: schema.maxLength });
 }
 
+/** The more fields there are, the rarer each goes wrong, or one would always hide the next. */
 function fittingObject({ properties, required = [] }, real) {
   const fields = Object.entries(properties).map(([name, schema]) => [
     name,
-    nearlyValid(schema, real, name),
+    nearlyValid(schema, real, name, Object.keys(properties).length),
   ]);
   return fc.record(Object.fromEntries(fields), { requiredKeys: required });
 }

@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 import { mostly, nearlyValid } from './nearly-valid';
 
+/** An address is mostly right, so that the body behind it gets read. */
+const PARAMETER_ODDS = 4;
+
 /** The pages outside the API, as the OpenAPI document would describe them. */
 const PAGES = {
   '/join/{code}': {
@@ -32,7 +35,7 @@ export function requestsFor({ method, path, parameters, bodySchema }, club) {
     method: fc.constant(method),
     address: addresses(path, parameters, real),
     body: bodySchema ? jsonTexts(bodySchema, real) : fc.constant(undefined),
-    token: mostly(fc.constant(tokens[0]), fc.constantFrom(...tokens, 'unknown'), 1),
+    token: mostly(fc.constant(tokens[0]), fc.constantFrom(...tokens, 'unknown'), 3),
   });
 }
 
@@ -46,7 +49,8 @@ export function jsonTexts(schema, real) {
 function addresses(path, parameters, real) {
   const values = parameters.map(({ name, schema, required }) => {
     const badEscape = fc.constantFrom('%', '%ff', '%ED%A0%80');
-    const value = mostly(nearlyValid(schema, real, name).map(escaped), badEscape, 30);
+    const text = nearlyValid(schema, real, name, PARAMETER_ODDS).map(escaped);
+    const value = mostly(text, badEscape, 30);
     return required ? value : fc.option(value, { freq: 2 });
   });
   return fc.tuple(...values).map((texts) => {
