@@ -1,15 +1,29 @@
 import { createTransport } from 'nodemailer';
+import { z } from 'zod';
 
 export interface MailSender {
   send(mail: { to: string; subject: string; text: string }): Promise<void>;
 }
 
+/** The mail server works, and says that the address is malformed or doesn't exist. */
+export class BadRecipientError extends Error {}
+
+// Other refusals at this step, such as "5.7.1 Relay access denied", are faults in our own set-up.
+const badRecipientReply = z.object({
+  command: z.literal('RCPT TO'),
+  response: z.string().regex(/^501|^5\d\d.5\.1\.[1-3]\b/),
+});
+
 export function smtpSender(smtpUrl: string, from: string): MailSender {
   const transport = createTransport(smtpUrl);
   return {
     async send({ to, subject, text }) {
-      // As an object, the address is never read as a list of several.
-      await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
+      try {
+        // As an object, the address is never read as a list of several.
+        await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
+      } catch (error) {
+        throw badRecipientReply.safeParse(error).success ? new BadRecipientError() : error;
+      }
     },
   };
 }
