@@ -1,6 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { challengesScreens, type ChallengesParams } from './challenges.screens';
 import { chatScreens, type ChatParams } from './chat.screens';
+import { eventsScreens, type EventsParams } from './events.screens';
 import { groupsScreens, type GroupsParams } from './groups.screens';
 import { habitsScreens, type HabitsParams } from './habits.screens';
 import { homeScreens, type HomeParams } from './home.screens';
@@ -12,6 +13,7 @@ import { sessionsScreens, type SessionsParams } from './sessions.screens';
 
 type SignedInParams = ChallengesParams &
   ChatParams &
+  EventsParams &
   GroupsParams &
   HabitsParams &
   HomeParams &
@@ -22,6 +24,7 @@ type SignedInParams = ChallengesParams &
 export const signedInScreens: ScreenTable<SignedInParams> = {
   ...challengesScreens,
   ...chatScreens,
+  ...eventsScreens,
   ...groupsScreens,
   ...habitsScreens,
   ...homeScreens,

@@ -5,6 +5,8 @@ import { createBlocks } from './blocks.service';
 import type { Blocks } from './blocks.service';
 import { createChats } from './chat/chat.service';
 import type { Chats } from './chat/chat.service';
+import { createEvents } from './events/events.service';
+import type { Events } from './events/events.service';
 import { createGroups } from './groups/groups.service';
 import type { Groups } from './groups/groups.service';
 import { createInvites } from './groups/invites.service';
@@ -39,6 +41,7 @@ export interface Account extends AccountBase {
   routes: Routes;
   routeTimes: RouteTimes;
   recorder: Recorder;
+  events: Events;
   habits: Habits;
 }
 
@@ -66,6 +69,7 @@ export function openAccount(device: Device, id: string, user?: User): Account {
     routes,
     routeTimes,
     recorder,
+    events: createEvents(base, socket, recorder),
     habits: createHabits(base, profile),
   };
 }

@@ -2,6 +2,7 @@ import { activity } from './activity';
 import { challenges } from './challenges';
 import { chat } from './chat';
 import { common } from './common';
+import { events } from './events';
 import { groups } from './groups';
 import { habits } from './habits';
 import { history } from './history';
@@ -20,6 +21,7 @@ export const en = {
   challenges,
   chat,
   common,
+  events,
   groups,
   habits,
   history,

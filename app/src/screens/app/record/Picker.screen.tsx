@@ -11,6 +11,7 @@ import { ScrollPage } from '@/layouts/ScrollPage';
 import type { ScreenProps } from '@/navigation/screens';
 import { useRecordingState } from '@/stores/recorder.store';
 import { useRecentSessions, useSessionPages } from '@/stores/sessions.store';
+import { EventChoice } from '../events/components/EventChoice';
 import { ActivityChoice } from './components/ActivityChoice';
 import { BackgroundExplanation } from './components/BackgroundExplanation';
 import { LocationBlocked } from './components/LocationBlocked';
@@ -60,6 +61,11 @@ export function PickerScreen({ navigation, route }: ScreenProps<'Picker'>): Reac
         />
       )}
       <ActivityChoice value={type} onChange={setType} />
+      <EventChoice
+        type={type}
+        eventId={route.params?.eventId ?? null}
+        onChange={(eventId) => navigation.setParams({ eventId })}
+      />
       {access === 'unasked' && <Notice icon={MapPin} message={t('access.unasked')} />}
       {access === 'whileInUse' && (
         <Notice

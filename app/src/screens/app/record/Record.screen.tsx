@@ -4,6 +4,7 @@ import { MapCard } from '@/components/MapCard';
 import { FixedPage } from '@/layouts/FixedPage';
 import type { ScreenProps } from '@/navigation/screens';
 import { useRecording } from '@/stores/recorder.store';
+import { EventProgress } from '../events/components/EventProgress';
 import { LiveFigures } from './components/LiveFigures';
 import { RecordControls } from './components/RecordControls';
 import { RecordStatus } from './components/RecordStatus';
@@ -30,6 +31,7 @@ export function RecordScreen({ navigation }: ScreenProps<'Record'>): ReactNode {
       <RecordStatus recording={recording} />
       <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow gap-2 px-4 pb-1">
         <RecordWarnings isStorageFull={recording.isStorageFull} />
+        {recording.eventId !== null && <EventProgress recording={recording} />}
         {/* The map takes whatever height the rest leaves. */}
         <MapCard
           isLive

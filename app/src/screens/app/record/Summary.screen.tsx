@@ -24,6 +24,7 @@ import { useSessionName } from '@/lib/useSessionName';
 import type { Recording } from '@/services/recorder/recording';
 import { useAccount } from '@/stores/account.store';
 import { useRecording } from '@/stores/recorder.store';
+import { EventVerdicts } from '../events/components/EventVerdicts';
 import { BeatenRecords } from '../personal-records/components/BeatenRecords';
 import { useSummaryForm } from './hooks/useSummaryForm';
 
@@ -106,6 +107,7 @@ function Summary({ recording }: { recording: Recording }): ReactNode {
         />
       )}
       <UnrankedNotice reason={figures.unrankedReason} />
+      {canSave && <EventVerdicts recording={recording} />}
       {canSave && <BeatenRecords type={type} figures={figures} />}
       <MapCard lines={lines} className="min-h-40 flex-1" />
       <SessionOverview type={type} figures={figures} />

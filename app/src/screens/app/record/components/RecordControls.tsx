@@ -8,6 +8,7 @@ import { LIMITED_TEXT_SCALE, Text } from '@/components/Text';
 import { useAttempt } from '@/lib/useAttempt';
 import { useAccount } from '@/stores/account.store';
 import { useWayfellow } from '@/stores/wayfellow.store';
+import { useShortFinishCheck } from '../../events/hooks/useShortFinishCheck';
 import { FinishButton } from './FinishButton';
 
 export function RecordControls({ isPaused }: { isPaused: boolean }): ReactNode {
@@ -15,13 +16,15 @@ export function RecordControls({ isPaused }: { isPaused: boolean }): ReactNode {
   const { voice } = useWayfellow().device;
   const { recorder } = useAccount();
   const attempt = useAttempt();
+  const shouldFinish = useShortFinishCheck();
 
   function togglePause(): void {
     if (isPaused) recorder.resume();
     else recorder.pause();
   }
 
-  function finish(): void {
+  async function finish(): Promise<void> {
+    if (!(await shouldFinish())) return;
     recorder.finish();
     voice.vibrate();
   }
