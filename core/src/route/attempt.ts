@@ -33,6 +33,7 @@ export interface Step {
 
 /** A completed run on a route. */
 export interface RouteRun {
+  /** Whole seconds. */
   seconds: number;
   /** The time so far at places along the route, in order. */
   passings: { distanceM: number; seconds: number }[];
@@ -72,13 +73,15 @@ export function completedRun(attempt: Attempt, lengthM: number): RouteRun | null
     passings.push({ distanceM: toTenths(at.alongM), seconds: toTenths(seconds) });
     nextM = at.alongM;
   }
-  return { seconds: lengthM * secondsPerM, passings: passings.reverse() };
+  return { seconds: Math.round(lengthM * secondsPerM), passings: passings.reverse() };
 }
 
 /** Against the same part of another run. Negative is ahead. */
 export function secondsBehind(attempt: Attempt, best: RouteRun, lengthM: number): number {
   const bestSeconds = secondsAt(best, attempt.alongM) - secondsAt(best, attempt.fromM);
-  return attempt.seconds + (attempt.untimedM * best.seconds) / lengthM - bestSeconds;
+  const ownSeconds = attempt.seconds + (attempt.untimedM * best.seconds) / lengthM;
+  // Adding zero turns -0 into 0.
+  return Math.round(ownSeconds - bestSeconds) + 0;
 }
 
 function secondsAt({ passings, seconds }: RouteRun, distanceM: number): number {

@@ -20,10 +20,10 @@ const SKIP_BACK_DOUBT_M = 300;
 const DOUBT_PER_SKIPPED_M = 0.001;
 
 export interface RouteStanding {
-  stage: 'approaching' | 'following' | 'finished';
+  stage: 'approaching' | 'following' | 'completed';
   isOffRoute: boolean;
   leftM: number;
-  /** Negative is ahead. Null with no best run, or before reaching the route. */
+  /** Whole seconds, negative when ahead. Null with no best run, or before reaching the route. */
   secondsBehind: number | null;
 }
 
@@ -73,17 +73,18 @@ export class RouteFollower {
     const { lengthM } = this.course;
     if (run) {
       const behind = best && run.seconds - best.seconds;
-      return { stage: 'finished', isOffRoute: false, leftM: 0, secondsBehind: behind };
+      return { stage: 'completed', isOffRoute: false, leftM: 0, secondsBehind: behind };
     }
     if (!attempt) return { stage: 'approaching', isOffRoute, leftM: lengthM, secondsBehind: null };
 
     const leftM = lengthM - attempt.alongM;
-    // Someone who did only part of the route has no time on it, but hasn't strayed by going on.
-    if (leftM <= GATE_M) {
-      return { stage: 'finished', isOffRoute: false, leftM: 0, secondsBehind: null };
-    }
-    const behind = best && secondsBehind(attempt, best, lengthM);
-    return { stage: 'following', isOffRoute, leftM, secondsBehind: behind };
+    return {
+      stage: 'following',
+      // Someone who did only part of the route hasn't strayed by going on past its end.
+      isOffRoute: isOffRoute && leftM > GATE_M,
+      leftM,
+      secondsBehind: best && secondsBehind(attempt, best, lengthM),
+    };
   }
 
   private stray(): void {

@@ -37,6 +37,7 @@ export const routes = {
   },
   times: {
     best: { run: 'Best run', walk: 'Best walk', ride: 'Best ride' },
+    summary: '{{tempo}} · {{day}}',
     slower: '+{{time}}',
     none: {
       title: 'No time on it yet',
@@ -59,10 +60,10 @@ export const routes = {
   },
   live: {
     left: '{{distance}} left',
-    approaching: 'Head to the route',
+    notReached: 'Not on it yet',
     offRoute: 'Off route',
     finished: 'Route finished',
-    level: 'Level with your best',
+    level: 'Level with best',
     ahead: '{{time}} ahead',
     behind: '{{time}} behind',
     seconds: '{{seconds}}\u00a0s',
