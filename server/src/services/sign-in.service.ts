@@ -2,6 +2,7 @@ import { CODE_LIFETIME_MS } from '@wayfellow/core';
 import type { Backend } from '../backend';
 import { Refusal } from '../lib/refusal';
 import type { User } from '../schemas/user.schema';
+import { BadRecipientError } from '../senders/mail.sender';
 import { issueCode, redeemCode } from './code.service';
 import { type RateLimit, spendTry } from './rate-limit.service';
 import { issueToken } from './token.service';
@@ -30,6 +31,9 @@ export async function sendCode(backend: Backend, contact: string, address: strin
   try {
     await deliver(`${code} is your Wayfellow code`);
   } catch (err) {
+    if (err instanceof BadRecipientError) {
+      throw new Refusal(400, 'bad_address', "That address can't receive mail. Check it for typos.");
+    }
     backend.log.error({ err }, 'A sign-in code could not be sent');
     throw new Refusal(
       503,
