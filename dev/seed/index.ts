@@ -6,6 +6,7 @@ import { Demo } from './demo';
 import { seedEvents } from './events.seed';
 import { seedGroups } from './groups.seed';
 import { seedChallenges, seedSteps } from './habits.seed';
+import { seedRoutes } from './routes.seed';
 import { seedSessions } from './sessions.seed';
 
 // prettier-ignore
@@ -14,6 +15,7 @@ const SEEDS: ((demo: Demo) => Promise<void>)[] = [
   seedGroups,
   seedEvents,
   seedSessions,
+  seedRoutes,
   seedChat,
   seedSteps,
   seedChallenges,

@@ -19,6 +19,8 @@ import { createRecorder } from './recorder/recorder.service';
 import type { Recorder } from './recorder/recorder.service';
 import { createReports } from './reports.service';
 import type { Reports } from './reports.service';
+import { createRouteGuide } from './routes/route-guide.service';
+import type { RouteGuide } from './routes/route-guide.service';
 import { createRouteTimes } from './routes/route-times.service';
 import type { RouteTimes } from './routes/route-times.service';
 import { createRoutes } from './routes/routes.service';
@@ -40,6 +42,7 @@ export interface Account extends AccountBase {
   sessions: Sessions;
   routes: Routes;
   routeTimes: RouteTimes;
+  routeGuide: RouteGuide;
   recorder: Recorder;
   events: Events;
   habits: Habits;
@@ -68,6 +71,7 @@ export function openAccount(device: Device, id: string, user?: User): Account {
     sessions,
     routes,
     routeTimes,
+    routeGuide: createRouteGuide(base, { recorder, routes, routeTimes }),
     recorder,
     events: createEvents(base, socket, recorder),
     habits: createHabits(base, profile),

@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/EmptyState';
+import { GpxButton } from '@/components/GpxButton';
 import { MapCard } from '@/components/MapCard';
 import { SessionOverview } from '@/components/SessionOverview';
 import { SyncBadge } from '@/components/SyncBadge';
@@ -13,6 +14,7 @@ import { useSessionName } from '@/lib/useSessionName';
 import type { ScreenProps } from '@/navigation/screens';
 import { useAccount } from '@/stores/account.store';
 import { useSession, useSessionTrack } from '@/stores/sessions.store';
+import { SessionRoutes } from '../routes/components/SessionRoutes';
 import { SessionActions } from './components/SessionActions';
 import { SessionCharts } from './components/SessionCharts';
 import { SessionHeadline } from './components/SessionHeadline';
@@ -51,6 +53,7 @@ function SessionDetail({ session }: { session: SavedSession }): ReactNode {
       <UnrankedNotice reason={session.unrankedReason} />
       <MapCard lines={fullLines ?? thumbnail.map(decodeLine)} />
       <SessionOverview type={type} figures={session} />
+      <SessionRoutes session={session} suggestedName={name} lines={fullLines ?? []} />
       {measurement ? (
         <>
           <SplitsCard type={type} measurement={measurement} />
@@ -59,6 +62,7 @@ function SessionDetail({ session }: { session: SavedSession }): ReactNode {
       ) : (
         <TrackPending track={track} />
       )}
+      <GpxButton from="sessions" item={session} />
       <SessionActions session={session} />
     </>
   );

@@ -7,6 +7,7 @@ import { ScrollPage } from '@/layouts/ScrollPage';
 import { BadgeCelebration } from '../badges/components/BadgeCelebration';
 import { BadgesTile } from '../badges/components/BadgesTile';
 import { ActiveChallenges } from '../challenges/components/ActiveChallenges';
+import { RoutesTile } from '../routes/components/RoutesTile';
 import { StepsCard } from '../steps/components/StepsCard';
 import { RecentSessions } from './components/RecentSessions';
 import { RunningSessionCard } from './components/RunningSessionCard';
@@ -25,6 +26,7 @@ export function HomeScreen(): ReactNode {
       <StepsCard />
       <StartButton />
       <View className="flex-row gap-3">
+        <RoutesTile />
         <BadgesTile />
       </View>
       <ActiveChallenges />

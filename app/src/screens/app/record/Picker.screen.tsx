@@ -12,6 +12,7 @@ import type { ScreenProps } from '@/navigation/screens';
 import { useRecordingState } from '@/stores/recorder.store';
 import { useRecentSessions, useSessionPages } from '@/stores/sessions.store';
 import { EventChoice } from '../events/components/EventChoice';
+import { RouteChoice } from '../routes/components/RouteChoice';
 import { ActivityChoice } from './components/ActivityChoice';
 import { BackgroundExplanation } from './components/BackgroundExplanation';
 import { LocationBlocked } from './components/LocationBlocked';
@@ -65,6 +66,11 @@ export function PickerScreen({ navigation, route }: ScreenProps<'Picker'>): Reac
         type={type}
         eventId={route.params?.eventId ?? null}
         onChange={(eventId) => navigation.setParams({ eventId })}
+      />
+      <RouteChoice
+        type={type}
+        routeId={route.params?.routeId ?? null}
+        onChange={(routeId) => navigation.setParams({ routeId })}
       />
       {access === 'unasked' && <Notice icon={MapPin} message={t('access.unasked')} />}
       {access === 'whileInUse' && (

@@ -4,7 +4,9 @@ import { MapCard } from '@/components/MapCard';
 import { FixedPage } from '@/layouts/FixedPage';
 import type { ScreenProps } from '@/navigation/screens';
 import { useRecording } from '@/stores/recorder.store';
+import { useRouteLines } from '@/stores/routes.store';
 import { EventProgress } from '../events/components/EventProgress';
+import { RouteStatus } from '../routes/components/RouteStatus';
 import { LiveFigures } from './components/LiveFigures';
 import { RecordControls } from './components/RecordControls';
 import { RecordStatus } from './components/RecordStatus';
@@ -13,6 +15,7 @@ import { RecordWarnings } from './components/RecordWarnings';
 /** Going back leaves the recording running. */
 export function RecordScreen({ navigation }: ScreenProps<'Record'>): ReactNode {
   const recording = useRecording();
+  const guide = useRouteLines(recording?.routeId ?? null);
   const isFinished = recording?.state === 'finished';
 
   // Finish and the time limit both lead here.
@@ -32,10 +35,12 @@ export function RecordScreen({ navigation }: ScreenProps<'Record'>): ReactNode {
       <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow gap-2 px-4 pb-1">
         <RecordWarnings isStorageFull={recording.isStorageFull} />
         {recording.eventId !== null && <EventProgress recording={recording} />}
+        <RouteStatus />
         {/* The map takes whatever height the rest leaves. */}
         <MapCard
           isLive
           lines={lines}
+          guide={guide}
           tail={isAtStart ? [[lastFix]] : tail}
           className="min-h-32 flex-1"
         />

@@ -26,6 +26,7 @@ import { useAccount } from '@/stores/account.store';
 import { useRecording } from '@/stores/recorder.store';
 import { EventVerdicts } from '../events/components/EventVerdicts';
 import { BeatenRecords } from '../personal-records/components/BeatenRecords';
+import { SessionRoutes } from '../routes/components/SessionRoutes';
 import { useSummaryForm } from './hooks/useSummaryForm';
 
 /** Going back keeps the finished recording. Only Save or Discard ends it. */
@@ -110,6 +111,7 @@ function Summary({ recording }: { recording: Recording }): ReactNode {
       {canSave && <EventVerdicts recording={recording} />}
       {canSave && <BeatenRecords type={type} figures={figures} />}
       <MapCard lines={lines} className="min-h-40 flex-1" />
+      {canSave && <SessionRoutes session={recording} suggestedName={untitledName} lines={lines} />}
       <SessionOverview type={type} figures={figures} />
     </FormPage>
   );
