@@ -5,6 +5,8 @@ import { createBlocks } from './blocks.service';
 import type { Blocks } from './blocks.service';
 import { createChats } from './chat/chat.service';
 import type { Chats } from './chat/chat.service';
+import { createCues } from './cues.service';
+import type { Cues } from './cues.service';
 import { createEvents } from './events/events.service';
 import type { Events } from './events/events.service';
 import { createGroups } from './groups/groups.service';
@@ -44,6 +46,7 @@ export interface Account extends AccountBase {
   routeTimes: RouteTimes;
   routeGuide: RouteGuide;
   recorder: Recorder;
+  cues: Cues;
   events: Events;
   habits: Habits;
 }
@@ -58,6 +61,7 @@ export function openAccount(device: Device, id: string, user?: User): Account {
   const routes = createRoutes(base);
   const routeTimes = createRouteTimes(base, routes, sessions);
   const recorder = createRecorder(base, profile, sessions);
+  const cues = createCues(base);
 
   return {
     ...base,
@@ -73,6 +77,7 @@ export function openAccount(device: Device, id: string, user?: User): Account {
     routeTimes,
     routeGuide: createRouteGuide(base, { recorder, routes, routeTimes }),
     recorder,
+    cues,
     events: createEvents(base, socket, recorder),
     habits: createHabits(base, profile),
   };
