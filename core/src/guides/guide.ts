@@ -3,11 +3,17 @@ import { ACTIVITY_TYPES } from '../activity';
 import { lineOfText } from '../input/text';
 import { MAX_SESSION_MS } from '../limits';
 
-const GUIDE_LEVELS = ['beginner', 'intermediate', 'advanced'] as const;
+export const GUIDE_LEVELS = ['beginner', 'intermediate', 'advanced'] as const;
 const MAX_WORKOUT_STEPS = 200;
+export const MAX_PLAN_WEEKS = 52;
+export const MAX_WEEK_WORKOUTS = 14;
+
+export const guideIdSchema = z
+  .string()
+  .regex(/^[a-z0-9-]{1,60}$/, 'An id has only small letters, digits and hyphens.');
 
 const cover = {
-  id: z.string().regex(/^[a-z0-9-]+$/, 'An id has only small letters, digits and hyphens.'),
+  id: guideIdSchema,
   title: lineOfText('Title', 1, 60),
   summary: lineOfText('Summary', 1, 400),
 };
@@ -50,10 +56,13 @@ const mealPlanSchema = z.object({
 });
 
 const weekSchema = z.object({
-  week: z.int(),
+  week: z.int().min(1).max(MAX_PLAN_WEEKS, `A plan has at most ${MAX_PLAN_WEEKS} weeks.`),
   focus: lineOfText('A week’s focus', 0, 200),
   /** In the order to do them. The same workout may come more than once. */
-  workoutIds: z.array(z.string()).min(1, 'A week needs a workout.'),
+  workoutIds: z
+    .array(z.string())
+    .min(1, 'A week needs a workout.')
+    .max(MAX_WEEK_WORKOUTS, `A week has at most ${MAX_WEEK_WORKOUTS} workouts.`),
 });
 
 const trainingPlanSchema = z.object({
@@ -70,3 +79,13 @@ export const guideSchema = z.discriminatedUnion('kind', [
 ]);
 
 export type Guide = z.infer<typeof guideSchema>;
+export type GuidedWorkout = z.infer<typeof guidedWorkoutSchema>;
+export type WorkoutStep = z.infer<typeof stepSchema>;
+export type MealPlan = z.infer<typeof mealPlanSchema>;
+export type TrainingPlan = z.infer<typeof trainingPlanSchema>;
+
+/** A meal as staff write it, "Lunch: Lentil soup", in its two parts. The name is optional. */
+export function readMeal(meal: string): { name: string | null; food: string } {
+  const [, name = null, food = meal] = /^(.{1,30}?): (.+)$/.exec(meal) ?? [];
+  return { name, food };
+}
