@@ -39,6 +39,8 @@ export interface Recorder {
   onFixes: FixHandler;
   /** Called after each batch of fixes, change of state and redraw, with or without a screen. */
   onProgress(listener: (progress: RecordingProgress) => void): Unsubscribe;
+  /** Called in the transaction that stores the session. */
+  onSave(listener: (aim: Aim) => void): Unsubscribe;
 }
 
 interface Live {
@@ -55,6 +57,7 @@ export function createRecorder(base: AccountBase, profile: Profile, sessions: Se
   const { clock, lifecycle, location } = device;
   const store = createStore<{ recording: Recording | null }>(() => ({ recording: null }));
   const listeners = createListeners<[RecordingProgress]>();
+  const saves = createListeners<[Aim]>();
   let live = measured(Draft.recover(database));
   let lastHeard: HeardFix | undefined;
   let redrawTimer: ReturnType<typeof setInterval> | undefined;
@@ -139,7 +142,10 @@ export function createRecorder(base: AccountBase, profile: Profile, sessions: Se
     const figures = summariseSession(type, meter.measurement(), weightKg);
     const details = { id, type, title, startedAt, endedAt, localDate, weightKg, routeId };
     const segments = encodeSegments(draft.segments(), startedAt);
-    end(() => sessions.add({ ...details, ...figures }, segments));
+    end(() => {
+      sessions.add({ ...details, ...figures }, segments);
+      saves.emit(draft.setup.aim);
+    });
     return id;
   }
 
@@ -172,5 +178,6 @@ export function createRecorder(base: AccountBase, profile: Profile, sessions: Se
     discard: () => end(),
     onFixes,
     onProgress: listeners.add,
+    onSave: saves.add,
   };
 }
