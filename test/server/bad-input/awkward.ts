@@ -43,6 +43,14 @@ export function marred(text) {
     .map(([at, extra]) => text.slice(0, at) + extra + text.slice(at));
 }
 
+/** Each has the shape of an address, so it gets as far as the mail server. */
+export const awkwardAddress = fc
+  .tuple(
+    fc.constantFrom('a', 'é', 'a'.repeat(239)),
+    fc.constantFrom('wayfellow', 'b-', 'xn--a', '\u0301', 'é'.repeat(200)),
+  )
+  .map(([name, domain]) => `${name}@${domain}.test`);
+
 export const awkwardDate = fc.constantFrom(
   ...['0000-00-00', '0001-01-01', '1969-12-31', '2000-01-01', '2027-02-29', '2038-01-19'],
   ...['2099-12-31', '9999-12-31', '+275760-09-13'],

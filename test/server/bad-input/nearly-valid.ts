@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {
+  awkwardAddress,
   awkwardCursor,
   awkwardDate,
   awkwardInstant,
@@ -12,6 +13,7 @@ import {
 
 /** For the fields whose inner form JSON Schema doesn't describe. */
 const AWKWARD_BY_NAME = {
+  contact: awkwardAddress,
   cursor: awkwardCursor,
   polyline: awkwardPolyline,
   segments: fc.array(awkwardSegment, { maxLength: 2 }),
