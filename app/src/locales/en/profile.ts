@@ -76,21 +76,22 @@ export const profile = {
       title: 'Your groups see',
       points: [
         'Your name, your weekly distance and your progress in their challenges.',
-        'Your messages there, and so do people who join later.',
+        'Your messages there. People who join later see them too.',
         'Routes that you share there. We leave out 200 to 400 metres around the start and finish, unless you share the whole route.',
       ],
     },
     everyone: {
-      title: 'Anyone signed in can see',
+      title: 'Beyond your groups',
       points: [
-        'Your name and result in an event that you enter.',
-        'A public group’s name, description and home point, rounded to about a kilometre. Anyone can join a public group.',
+        'Anyone signed in can see your name and result in an event that you enter.',
+        'Anyone signed in can find and join a public group. Its home point is rounded to about a kilometre.',
+        'Anyone with one of your invite links sees your name, and the group that it’s for.',
       ],
     },
     location: {
       title: 'Location and steps',
       points: [
-        'We store your location only during a session that you start.',
+        'We record where you go only during a session that you start.',
         'Finding nearby groups sends your position to our server, which doesn’t keep it.',
         'Google draws the maps, so it learns which area is on screen.',
         'Of your steps, we store one total for each day.',

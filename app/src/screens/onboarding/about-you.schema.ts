@@ -8,7 +8,7 @@ import {
 } from '@wayfellow/core';
 import { z } from 'zod';
 
-function typedWeightToKg(units: Units, typed: string): number | null {
+export function typedWeightToKg(units: Units, typed: string): number | null {
   const weight = parseDecimal(typed);
   return weight === null ? null : weightToKg(units, weight);
 }
