@@ -22,12 +22,25 @@ export const chat = {
     send: 'Send',
     attach: 'Share a route',
     detach: 'Remove the route',
-    endsHidden: 'Start and finish hidden',
-    whole: 'Whole route',
     left_one: '{{count}} character left',
     left_other: '{{count}} characters left',
     over_one: '{{count}} character over the limit of {{limit, number}}',
     over_other: '{{count, number}} characters over the limit of {{limit, number}}',
+  },
+  share: {
+    extent: 'How much to share',
+    endsHidden: 'Ends hidden',
+    whole: 'Whole route',
+    about: {
+      endsHidden:
+        'The group gets the blue line only. At least 200 m around the start and finish stays private.',
+      noPreview:
+        'The preview needs a connection. At least 200 m around the start and finish will stay private.',
+      allHidden:
+        'This route stays so near its start and finish that nothing would be left. It can only be shared whole.',
+      whole: 'Everyone in this group, now or later, will see exactly where it starts and finishes.',
+    },
+    attach: 'Attach route',
   },
   menu: {
     label: 'Message options',

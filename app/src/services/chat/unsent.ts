@@ -6,10 +6,14 @@ import type { OutgoingMessage } from './send-frame';
 
 export const MESSAGE_KIND = 'message';
 
-export interface MessageContent {
+export interface Attachment {
+  routeId: string;
+  /** False hides its start and finish. */
+  wholeRoute: boolean;
+}
+
+export interface MessageContent extends Partial<Attachment> {
   text: string;
-  routeId?: string;
-  wholeRoute?: boolean;
 }
 
 export interface UnsentMessage extends OutgoingMessage {

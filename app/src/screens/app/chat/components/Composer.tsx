@@ -1,14 +1,18 @@
 import { MAX_MESSAGE_LENGTH } from '@wayfellow/core';
 import { clsx } from 'clsx';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, TextInput, View } from 'react-native';
 import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { useToneColor } from '@/components/tone';
 import { useAttempt } from '@/lib/useAttempt';
 import { useDraft } from '../hooks/useDraft';
+import { AttachRouteButton } from './AttachRouteButton';
+import { AttachmentCard } from './RouteCard';
 
 const COUNT_DOWN_FROM = 100;
 
@@ -25,8 +29,17 @@ export function Composer({ groupId, onSent }: ComposerProps): ReactNode {
 
   return (
     <View className="gap-2 px-3 py-2">
+      {draft.attachment && (
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1">
+            <AttachmentCard {...draft.attachment} />
+          </View>
+          <IconButton icon={X} label={t('composer.detach')} onPress={() => draft.attach(null)} />
+        </View>
+      )}
       <LengthHint charactersLeft={draft.charactersLeft} />
       <View className="flex-row items-end gap-2">
+        <AttachRouteButton onAttach={draft.attach} />
         <TextInput
           multiline
           aria-label={t('composer.label')}

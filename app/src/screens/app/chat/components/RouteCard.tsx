@@ -5,6 +5,8 @@ import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { TrackThumbnail } from '@/components/TrackThumbnail';
+import type { Attachment } from '@/services/chat/unsent';
+import { useSavedRoute } from '@/stores/routes.store';
 
 const CARD_CLASSES = 'flex-row items-center gap-2.5 rounded-2xl bg-surface-secondary';
 
@@ -26,6 +28,16 @@ export function RouteCard({ name, detail, thumbnail }: RouteCardProps): ReactNod
       </View>
     </View>
   );
+}
+
+/** A route of mine that the group doesn't have yet. */
+export function AttachmentCard({ routeId, wholeRoute }: Attachment): ReactNode {
+  const { t } = useTranslation('chat');
+  const route = useSavedRoute(routeId);
+  if (!route) return <DeletedRouteCard />;
+
+  const detail = t(wholeRoute ? 'share.whole' : 'share.endsHidden');
+  return <RouteCard name={route.name} detail={detail} thumbnail={route.thumbnail} />;
 }
 
 export function DeletedRouteCard(): ReactNode {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,7 +28,8 @@ export const SentMessage = memo(function SentMessage({
 }: SentMessageProps): ReactNode {
   const { t } = useTranslation('chat');
   const format = useFormat();
-  const { text, route, routeDeleted } = message;
+  const navigation = useNavigation();
+  const { text, routeId, route, routeDeleted } = message;
   const isMine = message.authorId === useAccount().id;
   const name = isMine ? t('me') : authorNameOf(message);
   const sentAt = Date.parse(message.sentAt);
@@ -59,6 +61,9 @@ export const SentMessage = memo(function SentMessage({
               isMine={isMine}
               continuesRun={!startsRun}
               longPress={{ label: t('menu.label'), onPress: () => onOpenMenu(message) }}
+              onPress={
+                routeId ? () => navigation.navigate('SharedRoute', { id: routeId }) : undefined
+              }
             >
               {card && <RouteCard {...card} />}
               {routeDeleted && <DeletedRouteCard />}

@@ -12,10 +12,11 @@ import type { UnsentMessage } from '@/services/chat/unsent';
 import { useAccount } from '@/stores/account.store';
 import { useSocketState } from '@/stores/socket.store';
 import { Bubble } from './Bubble';
+import { AttachmentCard } from './RouteCard';
 
 /** A message of mine that is on its way, or that the server has refused. */
 export function WaitingMessage({ message }: { message: UnsentMessage }): ReactNode {
-  const { clientId, text, refusal } = message;
+  const { clientId, text, routeId, wholeRoute, refusal } = message;
   const { t } = useTranslation(['chat', 'common']);
   const { chat } = useAccount();
   const attempt = useAttempt();
@@ -41,7 +42,9 @@ export function WaitingMessage({ message }: { message: UnsentMessage }): ReactNo
         text={text}
         spoken={[t('me'), text].join(', ')}
         longPress={{ label: t('common:delete'), onPress: discard }}
-      />
+      >
+        {routeId && <AttachmentCard routeId={routeId} wholeRoute={wholeRoute} />}
+      </Bubble>
       <View className="flex-row items-center justify-end gap-1 pr-1">
         <Icon icon={hasFailed ? CircleAlert : Clock} size={13} tone={tone} />
         <Text variant="caption" tone={tone} className="shrink">
