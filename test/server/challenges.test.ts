@@ -9,7 +9,7 @@ import { sessionUpload } from '../support/uploads';
 const server = await suiteServer({ clock: new SimulatedClock({ speed: 0 }) });
 const { fromNow, draft, setChallenge, move } = challengeBuilders(server);
 
-const FASTEST_KM = { kind: 'personalBest', targetValue: 1000 };
+const bestOver = (targetValue) => ({ kind: 'personalBest', targetValue });
 
 const idsIn = async (user, path) => (await user.get(path)).body.items.map(({ id }) => id);
 
@@ -27,7 +27,7 @@ describe('setting one', () => {
     ['a zero target', { targetValue: 0 }, 'from 0.1 to 20,000 km'],
     ['an absurd target', { targetValue: 1e12 }, 'from 0.1 to 20,000 km'],
     ['half a session a week', { kind: 'consistency', targetValue: 2.5 }, 'sessions a week'],
-    ['a best at an odd distance', { kind: 'personalBest', targetValue: 1234 }, 'a mile, 5 km'],
+    ['a best over 600 km', { kind: 'personalBest', targetValue: 600_000 }, 'for one session'],
     ['a group challenge without a group', { scope: 'group' }, 'needs a group'],
   ])('%s is refused with its cause', async (_, fields, cause) => {
     const { status, body } = await (await server.signUp()).post('/challenges', draft(fields));
@@ -84,15 +84,20 @@ describe('progress', () => {
     const { progress } = await seenBy(ana, challenge);
     expect(progress).toMatchObject({ value: 3, weekCounts: [2, 1], completedAt: null });
   });
+});
 
+describe.each([
+  ['a record distance', 1000],
+  ['any other distance', 1050],
+])('a personal best over %s', (_, distanceM) => {
   test.each([
     [299, true],
     [300, false],
   ])('%i s against a best of 300 s completes it: %s', async (seconds, isComplete) => {
     const ana = await server.signUp();
-    await move(ana, 1000, { seconds: 300, afterMs: -DAY_MS });
-    const challenge = await setChallenge(ana, FASTEST_KM);
-    const { endedAt } = await move(ana, 1000, { seconds });
+    await move(ana, distanceM, { seconds: 300, afterMs: -DAY_MS });
+    const challenge = await setChallenge(ana, bestOver(distanceM));
+    const { endedAt } = await move(ana, distanceM, { seconds });
 
     expect((await seenBy(ana, challenge)).progress).toMatchObject({
       value: seconds,
@@ -102,18 +107,40 @@ describe('progress', () => {
   });
 
   test('with no earlier best, covering the distance is enough', async () => {
-    const { ana, challenge } = await moverWithChallenge(FASTEST_KM);
-    const { endedAt } = await move(ana, 1000, { seconds: 600 });
+    const { ana, challenge } = await moverWithChallenge(bestOver(distanceM));
+    const { endedAt } = await move(ana, distanceM, { seconds: 600 });
     expect((await seenBy(ana, challenge)).progress.completedAt).toBe(endedAt);
   });
 
   test('an earlier best that syncs late is the one to beat', async () => {
-    const { ana, challenge } = await moverWithChallenge(FASTEST_KM);
-    await move(ana, 1000, { seconds: 300 });
-    await move(ana, 1000, { seconds: 280, afterMs: -DAY_MS });
+    const { ana, challenge } = await moverWithChallenge(bestOver(distanceM));
+    await move(ana, distanceM, { seconds: 300 });
+    await move(ana, distanceM, { seconds: 280, afterMs: -DAY_MS });
 
     const { progress } = await seenBy(ana, challenge);
     expect(progress).toMatchObject({ secondsToBeat: 280, completedAt: null });
+  });
+
+  test('deleting the earlier best leaves the next best to beat', async () => {
+    const { ana, challenge } = await moverWithChallenge(bestOver(distanceM));
+    const { id } = await move(ana, distanceM, { seconds: 280, afterMs: -DAY_MS });
+    await move(ana, distanceM, { seconds: 320, afterMs: -2 * DAY_MS });
+
+    await ana.delete(`/sessions/${id}`);
+
+    expect((await seenBy(ana, challenge)).progress.secondsToBeat).toBe(320);
+  });
+
+  test('part of a longer session counts', async () => {
+    const { ana, challenge } = await moverWithChallenge(bestOver(distanceM));
+    await move(ana, 2 * distanceM, { seconds: 600 });
+    expect((await seenBy(ana, challenge)).progress.value).toBe(300);
+  });
+
+  test('a session that stops 20 m short is no attempt', async () => {
+    const { ana, challenge } = await moverWithChallenge(bestOver(distanceM));
+    await move(ana, distanceM - 20);
+    expect((await seenBy(ana, challenge)).progress).toMatchObject({ value: 0, completedAt: null });
   });
 });
 
@@ -201,7 +228,12 @@ describe('any order of the same uploads, replays and deletions', () => {
   async function outcomeOf(writes) {
     const ana = await server.signUp();
     const startAt = fromNow(-3 * DAY_MS);
-    const kinds = [{ targetValue: 2000 }, { kind: 'consistency', targetValue: 2 }, FASTEST_KM];
+    const kinds = [
+      { targetValue: 2000 },
+      { kind: 'consistency', targetValue: 2 },
+      bestOver(1000),
+      bestOver(1100),
+    ];
     const challenges = [];
     for (const kind of kinds) challenges.push(await setChallenge(ana, { ...kind, startAt }));
 

@@ -2,13 +2,13 @@ import { settleChallenges } from '@wayfellow/server/services/challenge-settle.se
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { SimulatedClock } from '../../dev/stand-ins/clock';
 import { challengeBuilders, DAY_MS, HOUR_MS, seenBy } from '../support/challenges';
-import { foundGroup, groupWithEveryStanding } from '../support/groups';
+import { foundGroup, groupWithEveryStanding, seatCrowd } from '../support/groups';
 import { startTestServer } from '../support/server';
 import { connectSocket } from '../support/socket';
 import { suiteServer } from '../support/suite-server';
 
 const server = await suiteServer({ clock: new SimulatedClock({ speed: 0 }) });
-const { draft, setChallenge, move, seatCrowd } = challengeBuilders(server);
+const { draft, setChallenge, move } = challengeBuilders(server);
 
 const boardOf = async (user, { id }, cursor = 0) =>
   (await user.get(`/challenges/${id}/progress?cursor=${cursor}`)).body;
@@ -49,7 +49,7 @@ describe('taking part', () => {
   test('all of 250 members take part, uninvited', async () => {
     const ana = await server.signUp();
     const group = await foundGroup(server, ana);
-    await seatCrowd(group.id, 249);
+    await seatCrowd(server, group.id, 249);
     const challenge = await setChallenge(ana, { groupId: group.id });
 
     const pages = [await boardOf(ana, challenge)];

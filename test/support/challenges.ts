@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-import { seatMembers } from './groups';
 import { logSession } from './uploads';
 
 export const HOUR_MS = 3_600_000;
@@ -29,17 +27,7 @@ export function challengeBuilders(server) {
   const move = (user, distanceM, { afterMs = HOUR_MS, ...fields } = {}) =>
     logSession(user, { distanceM, startedAt: fromNow(afterMs), ...fields });
 
-  /** Fills a group with members who never sign in. */
-  async function seatCrowd(groupId, size) {
-    const crowd = Array.from({ length: size }, () => ({ id: randomUUID() }));
-    await server.db.run(
-      'INSERT INTO users (id, contact_type, contact, verified, step_goal, created_at) VALUES ?',
-      [crowd.map(({ id }) => [id, 'email', `${id}@wayfellow.test`, true, 8000, new Date()])],
-    );
-    await seatMembers(server, groupId, crowd);
-  }
-
-  return { fromNow, draft, setChallenge, move, seatCrowd };
+  return { fromNow, draft, setChallenge, move };
 }
 
 /** The challenge as a user sees it now. */

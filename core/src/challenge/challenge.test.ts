@@ -23,7 +23,7 @@ const THREE_A_WEEK: ChallengeTerms = { ...TEN_KM, kind: 'consistency', targetVal
 
 function runAfter(days: number, distanceM = 4000): ChallengeSession {
   const [startedAt, endedAt] = [instantAfter(days), instantAfter(days + 0.125)];
-  return { type: 'run', startedAt, endedAt, distanceM, bestEfforts: {}, unrankedReason: null };
+  return { type: 'run', startedAt, endedAt, distanceM, effortSeconds: null, unrankedReason: null };
 }
 
 function remainderAfter(days: number, terms: ChallengeTerms, runDays: number[]) {

@@ -1,10 +1,12 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import * as z from 'zod';
 import { ACTIVITY_TYPES } from '../activity';
-import { CHALLENGE_KINDS, CHALLENGE_SCOPES, type ChallengeKind, effortAt } from './terms';
+import { CHALLENGE_KINDS, CHALLENGE_SCOPES, type ChallengeKind } from './terms';
 
 const MIN_TARGET_M = 100;
 const MAX_TARGET_M = 20_000_000;
+/** For one session, which lasts 12 hours at most. */
+const MAX_EFFORT_M = 500_000;
 const MAX_SESSIONS_A_WEEK = 21;
 const MAX_WEEKS = 52;
 /** A leap year, and the rest of the deadline's day. */
@@ -20,8 +22,8 @@ const TARGET_RULES: Record<ChallengeKind, { allows(target: number): boolean; mes
     message: `Enter a whole number of sessions a week, from 1 to ${MAX_SESSIONS_A_WEEK}.`,
   },
   personalBest: {
-    allows: (target) => effortAt(target) !== undefined,
-    message: 'Choose a target of 1 km, a mile, 5 km, 10 km, a half marathon or a marathon.',
+    allows: (target) => target >= MIN_TARGET_M && target <= MAX_EFFORT_M,
+    message: 'Enter a distance for one session, from 0.1 to 500 km (0.07 to 310 mi).',
   },
 };
 

@@ -1,15 +1,14 @@
 import { millisecondsInWeek } from 'date-fns/constants';
 import type { ActivityType } from '../activity';
 import type { SessionFigures } from '../session/summary';
-import { type ChallengeTerms, effortAt, weeklyQuotas } from './terms';
+import { type ChallengeTerms, weeklyQuotas } from './terms';
 
-export interface ChallengeSession extends Pick<
-  SessionFigures,
-  'distanceM' | 'bestEfforts' | 'unrankedReason'
-> {
+export interface ChallengeSession extends Pick<SessionFigures, 'distanceM' | 'unrankedReason'> {
   type: ActivityType;
   startedAt: string;
   endedAt: string;
+  /** Personal best: its fastest time over the target, or null if it is shorter. */
+  effortSeconds: number | null;
 }
 
 export interface ChallengeProgress {
@@ -33,7 +32,10 @@ export const NO_CHALLENGE_PROGRESS: ChallengeProgress = {
   secondsToBeat: null,
 };
 
-export function countsForChallenge(terms: ChallengeTerms, session: ChallengeSession): boolean {
+export function countsForChallenge(
+  terms: ChallengeTerms,
+  session: Omit<ChallengeSession, 'effortSeconds'>,
+): boolean {
   return (
     session.type === terms.activityType &&
     session.unrankedReason === null &&
@@ -58,7 +60,7 @@ export function challengeProgress(
     case 'consistency':
       return consistencyProgress(terms, counted);
     case 'personalBest':
-      return personalBestProgress(terms, counted, secondsToBeat);
+      return personalBestProgress(counted, secondsToBeat);
   }
 }
 
@@ -96,15 +98,12 @@ function consistencyProgress(
 }
 
 function personalBestProgress(
-  terms: ChallengeTerms,
   sessions: ChallengeSession[],
   secondsToBeat: number | null,
 ): ChallengeProgress {
-  const effort = effortAt(terms.targetValue);
-  const attempts = sessions.flatMap(({ bestEfforts, endedAt }) => {
-    const seconds = effort && bestEfforts[effort];
-    return seconds ? [{ seconds, endedAt }] : [];
-  });
+  const attempts = sessions.flatMap(({ effortSeconds: seconds, endedAt }) =>
+    seconds === null ? [] : [{ seconds, endedAt }],
+  );
   if (attempts.length === 0) return { ...NO_CHALLENGE_PROGRESS, secondsToBeat };
 
   const slowestWin = secondsToBeat === null ? Infinity : secondsToBeat - 1;

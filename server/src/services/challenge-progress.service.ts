@@ -5,23 +5,19 @@ import type { Backend } from '../backend';
 import type { Sql, Transaction } from '../lib/database';
 import type { Session } from '../schemas/session.schema';
 import type { User } from '../schemas/user.schema';
-import {
-  findTimesToBeat,
-  type StoredTerms,
-  TERMS_COLUMNS,
-  type TermsRow,
-  type TimesToBeat,
-  toTerms,
-} from './challenge-terms.service';
+import { findEfforts, findTimesToBeat, type TimesToBeat } from './challenge-effort.service';
+import { type StoredTerms, TERMS_COLUMNS, type TermsRow, toTerms } from './challenge-terms.service';
 
 /** Few enough that their uploads hardly notice the wait. */
 const USERS_PER_RECOUNT = 200;
+/** A personal best reads each one's history. */
+const USERS_PER_BEST_RECOUNT = 10;
 
-interface SessionRow extends Omit<ChallengeSession, 'startedAt' | 'endedAt' | 'bestEfforts'> {
+interface SessionRow extends Omit<ChallengeSession, 'startedAt' | 'endedAt' | 'effortSeconds'> {
+  id: string;
   userId: string;
   startedAt: Date;
   endedAt: Date;
-  bestEfforts: string;
 }
 
 /** Call it once a session has been stored or deleted. Challenges that have ended count too. */
@@ -43,7 +39,7 @@ export async function recountChallenges(
 
   for (const terms of rows.map(toTerms)) {
     if (countsForChallenge(terms, session)) await recountInside(tx, terms, user.id);
-    else if (maySetTimeToBeat(terms, session)) await recount(tx, terms, [user.id]);
+    else if (maySetTimeToBeat(terms, session)) await recountBefore(tx, terms, user.id, session);
     else continue;
     tx.afterCommit(() => announceChallenge(backend, terms));
   }
@@ -69,8 +65,9 @@ export async function enterGroupChallenges(
 /** Runs outside any transaction: it takes the users' locks, which come before all others. */
 export async function recountEveryone({ db }: Backend, terms: StoredTerms): Promise<void> {
   const userIds = await participantIdsOf(db, terms);
-  for (let from = 0; from < userIds.length; from += USERS_PER_RECOUNT) {
-    const batch = userIds.slice(from, from + USERS_PER_RECOUNT);
+  const batchSize = terms.kind === 'personalBest' ? USERS_PER_BEST_RECOUNT : USERS_PER_RECOUNT;
+  for (let from = 0; from < userIds.length; from += batchSize) {
+    const batch = userIds.slice(from, from + batchSize);
     await db.transaction(async (tx) => {
       const lockedIds = await holdOffWrites(tx, batch);
       if (lockedIds.length > 0) await recount(tx, terms, lockedIds);
@@ -116,15 +113,40 @@ async function recount(tx: Transaction, terms: StoredTerms, userIds: string[]): 
 
 /** Keeps the stored time to beat, which spares reading the history from before the start. */
 async function recountInside(tx: Transaction, terms: StoredTerms, userId: string): Promise<void> {
-  const stored =
-    terms.kind === 'personalBest' &&
-    (await tx.first<{ seconds: number | null }>(
-      `SELECT seconds_to_beat AS seconds FROM challenge_progress
-       WHERE challenge_id = ? AND user_id = ?`,
-      [terms.id, userId],
-    ));
+  const stored = terms.kind === 'personalBest' && (await storedTimeToBeat(tx, terms, userId));
   if (stored) await storeProgress(tx, terms, [userId], new Map([[userId, stored.seconds]]));
   else await recount(tx, terms, [userId]);
+}
+
+/** An upload from before the start can only lower the time to beat. A deletion needs the history. */
+async function recountBefore(
+  tx: Transaction,
+  terms: StoredTerms,
+  userId: string,
+  session: Session,
+): Promise<void> {
+  const stored = await storedTimeToBeat(tx, terms, userId);
+  const isDeleted = !(await tx.first('SELECT 1 FROM sessions WHERE id = ?', [session.id]));
+  if (!stored || isDeleted) return recount(tx, terms, [userId]);
+
+  const startedAt = new Date(session.startedAt);
+  const efforts = await findEfforts(tx, terms, [userId], { from: startedAt, to: startedAt });
+  const effort = efforts.find(({ sessionId }) => sessionId === session.id);
+  if (effort && effort.seconds < (stored.seconds ?? Infinity)) {
+    await storeProgress(tx, terms, [userId], new Map([[userId, effort.seconds]]));
+  }
+}
+
+function storedTimeToBeat(
+  sql: Sql,
+  terms: StoredTerms,
+  userId: string,
+): Promise<{ seconds: number | null } | undefined> {
+  return sql.first(
+    `SELECT seconds_to_beat AS seconds FROM challenge_progress
+     WHERE challenge_id = ? AND user_id = ?`,
+    [terms.id, userId],
+  );
 }
 
 async function storeProgress(
@@ -158,23 +180,26 @@ async function storeProgress(
 
 async function sessionsDuring(
   sql: Sql,
-  { startAt, deadline }: StoredTerms,
+  terms: StoredTerms,
   userIds: string[],
 ): Promise<Map<string, ChallengeSession[]>> {
+  const period = { from: new Date(terms.startAt), to: new Date(terms.deadline) };
+  const efforts = await findEfforts(sql, terms, userIds, period);
+  const secondsBySession = new Map(efforts.map(({ sessionId, seconds }) => [sessionId, seconds]));
   const rows = await sql.all<SessionRow>(
-    `SELECT user_id AS userId, type, started_at AS startedAt, ended_at AS endedAt,
-       distance_m AS distanceM, unranked_reason AS unrankedReason, best_efforts_json AS bestEfforts
+    `SELECT id, user_id AS userId, type, started_at AS startedAt, ended_at AS endedAt,
+       distance_m AS distanceM, unranked_reason AS unrankedReason
      FROM sessions FORCE INDEX (by_start) WHERE user_id IN (?) AND started_at BETWEEN ? AND ?`,
-    [userIds, new Date(startAt), new Date(deadline)],
+    [userIds, period.from, period.to],
   );
 
   const sessionsByUser = new Map<string, ChallengeSession[]>(userIds.map((id) => [id, []]));
-  for (const { userId, startedAt, endedAt, bestEfforts, ...figures } of rows) {
+  for (const { id, userId, startedAt, endedAt, ...figures } of rows) {
     sessionsByUser.get(userId)?.push({
       ...figures,
       startedAt: startedAt.toISOString(),
       endedAt: endedAt.toISOString(),
-      bestEfforts: JSON.parse(bestEfforts),
+      effortSeconds: secondsBySession.get(id) ?? null,
     });
   }
   return sessionsByUser;

@@ -1,5 +1,4 @@
-import { type ChallengeTerms, effortAt } from '@wayfellow/core';
-import type { Sql } from '../lib/database';
+import type { ChallengeTerms } from '@wayfellow/core';
 
 export const TERMS_COLUMNS = `
   challenges.id, challenges.mover_id AS moverId, challenges.group_id AS groupId, challenges.kind,
@@ -29,23 +28,4 @@ export function toTerms(row: TermsRow): StoredTerms {
     startAt: row.startAt.toISOString(),
     deadline: row.deadline.toISOString(),
   };
-}
-
-/** Seconds by user id. */
-export type TimesToBeat = Map<string, number | null>;
-
-/** For a personal best, this reads each user's whole history from before the start. */
-export async function findTimesToBeat(
-  sql: Sql,
-  terms: ChallengeTerms,
-  userIds: string[],
-): Promise<TimesToBeat> {
-  if (terms.kind !== 'personalBest') return new Map();
-
-  const bests = await sql.all<{ userId: string; seconds: number | null }>(
-    `SELECT user_id AS userId, MIN(CAST(JSON_EXTRACT(best_efforts_json, ?) AS UNSIGNED)) AS seconds
-     FROM sessions WHERE user_id IN (?) AND started_at < ? AND type = ? GROUP BY user_id`,
-    [`$.${effortAt(terms.targetValue)}`, userIds, new Date(terms.startAt), terms.activityType],
-  );
-  return new Map(bests.map(({ userId, seconds }) => [userId, seconds]));
 }
