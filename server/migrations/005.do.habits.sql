@@ -3,9 +3,11 @@ CREATE TABLE step_days (
   date DATE NOT NULL,
   steps INT NOT NULL,
   step_goal INT NOT NULL,
+  goal_changes INT NOT NULL DEFAULT 0,
   revision BIGINT NOT NULL,
   PRIMARY KEY (user_id, date),
   INDEX by_revision (user_id, revision),
+  INDEX by_steps (user_id, steps),
   FOREIGN KEY (user_id) REFERENCES users (id) ON DELETE CASCADE
 ) CHARACTER SET ascii;
 
@@ -16,3 +18,8 @@ CREATE TABLE user_badges (
   PRIMARY KEY (user_id, code),
   FOREIGN KEY (user_id) REFERENCES users (id) ON DELETE CASCADE
 ) CHARACTER SET ascii;
+
+-- A locked badge's progress is the last entry of one of these.
+ALTER TABLE sessions
+  ADD INDEX by_distance (user_id, unranked_reason, type, distance_m),
+  ADD INDEX by_climb (user_id, unranked_reason, elev_gain_m);

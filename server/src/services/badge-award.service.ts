@@ -11,7 +11,7 @@ import type { Backend } from '../backend';
 import type { Transaction } from '../lib/database';
 import type { Session } from '../schemas/session.schema';
 import type { User } from '../schemas/user.schema';
-import { earnedBadges, sessionTotals } from './badge.service';
+import { earnedBadges, longestStreakTarget, totalsFor } from './badge.service';
 import { longestStreakNear } from './streak.service';
 
 /** The caller holds the user's lock, and has stored the session. */
@@ -22,13 +22,8 @@ export async function awardSessionBadges(
   session: Session,
 ): Promise<void> {
   const locked = await lockedBadges(tx, user);
-  // Totals read the whole history, but their badges are earned before it gets long.
-  const needsTotals = locked.some(
-    ({ rule }) => rule === 'sessionCount' || rule === 'totalDistanceM',
-  );
-
   await award(tx, backend, user, locked, {
-    ...(needsTotals && (await sessionTotals(tx, user.id))),
+    ...(await totalsFor(tx, user.id, locked)),
     ...ownFigures(session),
     streakDays: await streakToJudge(tx, user, locked, session.localDate),
   });
@@ -65,8 +60,8 @@ async function streakToJudge(
   locked: Badge[],
   date: string,
 ): Promise<number> {
-  const targets = locked.filter(({ rule }) => rule === 'streakDays').map(({ target }) => target);
-  return targets.length > 0 ? longestStreakNear(tx, user.id, date, Math.max(...targets)) : 0;
+  const days = longestStreakTarget(locked);
+  return days > 0 ? longestStreakNear(tx, user.id, date, days) : 0;
 }
 
 async function award(

@@ -1,19 +1,19 @@
 import {
   type ActivityType,
+  type Badge,
   type BadgeCode,
   type BadgeFigures,
   badgeProgress,
   type BadgeRule,
   BADGES,
   distanceIn,
-  LONGEST_SESSION_RULE,
 } from '@wayfellow/core';
 import type { Backend } from '../backend';
 import type { Sql } from '../lib/database';
 import type { Page } from '../lib/page';
 import type { UserBadge } from '../schemas/habit.schema';
 import type { User } from '../schemas/user.schema';
-import { getStreak } from './streak.service';
+import { currentStreakUpTo } from './streak.service';
 
 const { format: figure } = new Intl.NumberFormat('en', { maximumFractionDigits: 1 });
 const km = (metres: number): string => `${figure(distanceIn('metric', metres))} km`;
@@ -30,16 +30,9 @@ const RULE_TEXTS: Record<BadgeRule, (target: number) => string> = {
 };
 
 export async function listBadges(backend: Backend, user: User): Promise<Page<UserBadge>> {
-  const { db } = backend;
-  const [earned, totals, bests, stepsInADay, streak] = await Promise.all([
-    earnedBadges(db, user.id),
-    sessionTotals(db, user.id),
-    sessionBests(db, user.id),
-    mostStepsInADay(db, user.id),
-    getStreak(backend, user),
-  ]);
-  // Only the current streak can still grow into a badge.
-  const figures = { ...totals, ...bests, stepsInADay, streakDays: streak.current };
+  const earned = await earnedBadges(backend.db, user.id);
+  const locked = BADGES.filter(({ code }) => !earned.has(code));
+  const figures = await figuresFor(backend, user, locked);
 
   const items = BADGES.map((badge) => ({
     ...badge,
@@ -58,7 +51,13 @@ export async function earnedBadges(sql: Sql, userId: string): Promise<Map<BadgeC
   return new Map(rows.map(({ code, earnedAt }) => [code, earnedAt]));
 }
 
-export function sessionTotals(sql: Sql, userId: string): Promise<BadgeFigures | undefined> {
+/** Totals read the whole history, but their badges are earned before it gets long. */
+export async function totalsFor(
+  sql: Sql,
+  userId: string,
+  locked: Badge[],
+): Promise<BadgeFigures | undefined> {
+  if (!locked.some(({ rule }) => rule === 'sessionCount' || rule === 'totalDistanceM')) return {};
   return sql.first(
     `SELECT COUNT(*) AS sessionCount,
        COALESCE(SUM(IF(unranked_reason IS NULL, distance_m, 0)), 0) AS totalDistanceM
@@ -67,17 +66,43 @@ export function sessionTotals(sql: Sql, userId: string): Promise<BadgeFigures | 
   );
 }
 
-async function sessionBests(sql: Sql, userId: string): Promise<BadgeFigures> {
-  const bests = await sql.all<{ type: ActivityType; distanceM: number; climbM: number }>(
-    `SELECT type, MAX(distance_m) AS distanceM, MAX(elev_gain_m) AS climbM FROM sessions
-     WHERE user_id = ? AND unranked_reason IS NULL GROUP BY type`,
+/** 0 once every streak badge is earned. */
+export function longestStreakTarget(locked: Badge[]): number {
+  return Math.max(
+    0,
+    ...locked.filter(({ rule }) => rule === 'streakDays').map(({ target }) => target),
+  );
+}
+
+async function figuresFor(backend: Backend, user: User, locked: Badge[]): Promise<BadgeFigures> {
+  const { db } = backend;
+  return {
+    ...(await totalsFor(db, user.id, locked)),
+    longestRunM: await longestSessionM(db, user.id, 'run'),
+    longestWalkM: await longestSessionM(db, user.id, 'walk'),
+    longestRideM: await longestSessionM(db, user.id, 'ride'),
+    biggestClimbM: await biggestClimbM(db, user.id),
+    stepsInADay: await mostStepsInADay(db, user.id),
+    // Only the current streak can still grow into a badge.
+    streakDays: await currentStreakUpTo(backend, user, longestStreakTarget(locked)),
+  };
+}
+
+async function longestSessionM(sql: Sql, userId: string, type: ActivityType): Promise<number> {
+  const best = await sql.first<{ distanceM: number | null }>(
+    `SELECT MAX(distance_m) AS distanceM FROM sessions
+     WHERE user_id = ? AND unranked_reason IS NULL AND type = ?`,
+    [userId, type],
+  );
+  return best?.distanceM ?? 0;
+}
+
+async function biggestClimbM(sql: Sql, userId: string): Promise<number> {
+  const best = await sql.first<{ climbM: number | null }>(
+    'SELECT MAX(elev_gain_m) AS climbM FROM sessions WHERE user_id = ? AND unranked_reason IS NULL',
     [userId],
   );
-  const figures: BadgeFigures = {
-    biggestClimbM: Math.max(0, ...bests.map(({ climbM }) => climbM)),
-  };
-  for (const { type, distanceM } of bests) figures[LONGEST_SESSION_RULE[type]] = distanceM;
-  return figures;
+  return best?.climbM ?? 0;
 }
 
 async function mostStepsInADay(sql: Sql, userId: string): Promise<number> {

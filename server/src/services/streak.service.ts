@@ -17,6 +17,17 @@ export async function getStreak({ db, clock }: Backend, user: User): Promise<Str
   return streakOf(await datedActivity(db, user.id, ALL_TIME), today);
 }
 
+/** Reads only the last `days`, so a longer streak comes out as at least that. */
+export async function currentStreakUpTo(
+  { db, clock }: Backend,
+  user: User,
+  days: number,
+): Promise<number> {
+  const today = dateInZone(clock.now(), user.timeZone);
+  const span = { from: addLocalDays(today, -days), to: ALL_TIME.to };
+  return streakOf(await datedActivity(db, user.id, span), today).current;
+}
+
 /** Reads only as far from a date as a streak of `days` through it could reach. */
 export async function longestStreakNear(
   sql: Sql,
