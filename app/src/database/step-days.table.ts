@@ -1,9 +1,9 @@
-import type { StepDay } from '@wayfellow/core';
+import type { StepDay, StepReport } from '@wayfellow/core';
 import type { AccountDatabase } from './account-database';
 
 export const STEP_DAYS = 'step-days';
 
-export interface StoredStepDay extends StepDay {
+export interface StoredStepDay extends StepReport {
   /** The highest count that the server has, or that is queued for it. */
   reportedSteps: number;
 }
@@ -14,7 +14,8 @@ export interface DateRange {
   until: string;
 }
 
-const COLUMNS = 'date, steps, step_goal AS stepGoal, reported_steps AS reportedSteps';
+const COLUMNS = `date, steps, step_goal AS stepGoal, goal_changes AS goalChanges,
+  reported_steps AS reportedSteps`;
 
 export function selectStepDay(database: AccountDatabase, date: string): StoredStepDay | undefined {
   const sql = `SELECT ${COLUMNS} FROM step_days WHERE date = ?`;
@@ -35,7 +36,8 @@ export function selectUnreportedStepDays(database: AccountDatabase): StoredStepD
 
 export function putStepDay(database: AccountDatabase, day: StoredStepDay): void {
   database.run(
-    'REPLACE INTO step_days (date, steps, step_goal, reported_steps) VALUES (?, ?, ?, ?)',
-    [day.date, day.steps, day.stepGoal, day.reportedSteps],
+    `REPLACE INTO step_days (date, steps, step_goal, goal_changes, reported_steps)
+     VALUES (?, ?, ?, ?, ?)`,
+    [day.date, day.steps, day.stepGoal, day.goalChanges, day.reportedSteps],
   );
 }

@@ -10,15 +10,29 @@ export const stepCountSchema = z.object({
     .min(0)
     .max(MAX_STEPS_A_DAY),
   stepGoal: stepGoalSchema,
+  goalChanges: z.int32('The number of goal changes must be 0 or more.').min(0).default(0),
 });
 
-export interface StepDay extends z.infer<typeof stepCountSchema> {
+export interface StepDay {
   date: string;
+  steps: number;
+  stepGoal: number;
 }
 
-/** A day keeps its first goal. Two sources count the same steps, so the larger count stands. */
-export function mergeStepDay(stored: StepDay | undefined, reported: StepDay): StepDay {
-  return stored ? { ...stored, steps: Math.max(stored.steps, reported.steps) } : reported;
+export interface StepReport extends StepDay {
+  /** How often the mover changed their goal on that day. */
+  goalChanges: number;
+}
+
+/**
+ * Two sources count the same steps, so the larger count stands. A day keeps its goal unless the
+ * mover changed it on that day, so a phone that fills in last week can't give it today's goal.
+ */
+export function mergeStepDay(stored: StepReport | undefined, reported: StepReport): StepReport {
+  if (!stored) return reported;
+  const { date, stepGoal, goalChanges } =
+    reported.goalChanges > stored.goalChanges ? reported : stored;
+  return { date, steps: Math.max(stored.steps, reported.steps), stepGoal, goalChanges };
 }
 
 export function meetsStepGoal({ steps, stepGoal }: StepDay): boolean {

@@ -14,7 +14,7 @@ export const habitRoutes = createRouter()
       method: 'put',
       path: '/steps/{date}',
       request: { params: z.object({ date: dateSchema }), body: jsonBody(stepCountSchema) },
-      responses: replies('The day, with its highest count and its first goal', stepDaySchema),
+      responses: replies('The day, with its highest count and the goal that stands', stepDaySchema),
     }),
     async (c) => {
       const day = { ...c.req.valid('param'), ...c.req.valid('json') };

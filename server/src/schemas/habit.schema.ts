@@ -2,7 +2,7 @@ import { z } from '@hono/zod-openapi';
 import { BADGE_RULES, BADGES } from '@wayfellow/core';
 
 export const stepDaySchema = z
-  .object({ date: z.iso.date(), steps: z.int(), stepGoal: z.int() })
+  .object({ date: z.iso.date(), steps: z.int(), stepGoal: z.int(), goalChanges: z.int() })
   .openapi('StepDay');
 
 export const streakSchema = z

@@ -5,6 +5,7 @@ export const createHabits = `
     date TEXT PRIMARY KEY,
     steps INTEGER NOT NULL,
     step_goal INTEGER NOT NULL,
+    goal_changes INTEGER NOT NULL,
     reported_steps INTEGER NOT NULL
   );
 

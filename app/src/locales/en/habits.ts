@@ -4,7 +4,6 @@ export const habits = {
     ofGoal: 'of {{goal}} steps',
     goalReached: 'Goal reached',
     spoken: '{{steps}} of {{goal}} steps today',
-    nextGoal: 'Your new goal of {{goal}} starts tomorrow.',
     thousands: '{{value}}k',
     day: '{{day}}, {{steps}} steps',
     streakDay: '{{day}}, {{steps}} steps, counts for your streak',

@@ -20,7 +20,7 @@ export interface Habits {
 }
 
 export function createHabits(base: AccountBase, profile: Profile): Habits {
-  const stepDays = createStepDays(base);
+  const stepDays = createStepDays(base, profile);
   return {
     stepDays,
     pedometer: createPedometer(base, profile, stepDays),

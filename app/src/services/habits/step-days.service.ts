@@ -1,5 +1,11 @@
-import { activeDatesOf, addLocalDays, meetsStepGoal, mergeStepDay } from '@wayfellow/core';
-import type { StepDay } from '@wayfellow/core';
+import {
+  activeDatesOf,
+  addLocalDays,
+  localDateOf,
+  meetsStepGoal,
+  mergeStepDay,
+} from '@wayfellow/core';
+import type { StepDay, StepReport } from '@wayfellow/core';
 import {
   putStepDay,
   selectStepDay,
@@ -9,6 +15,7 @@ import {
 import type { StoredStepDay } from '@/database/step-days.table';
 import { selectActivity } from '@/database/streak.table';
 import type { AccountBase } from '../account-base';
+import type { Profile } from '../profile.service';
 import { RECENT_DAYS, recentDates } from './recent-dates';
 
 const KIND = 'stepDay';
@@ -32,21 +39,31 @@ export interface StepDays {
   retrySync(date: string): void;
 }
 
-export function createStepDays({ changes, database, outbox }: AccountBase): StepDays {
+export function createStepDays(base: AccountBase, profile: Profile): StepDays {
+  const { changes, database, device, lifetime, outbox } = base;
+
   function store(day: StoredStepDay): void {
     database.write(STEP_DAYS, () => putStepDay(database, day));
   }
 
-  function report({ date, steps, stepGoal }: StepDay): void {
+  function report({ date, steps, stepGoal, goalChanges }: StepReport): void {
+    const body = { steps, stepGoal, goalChanges };
     database.write(STEP_DAYS, () => {
-      putStepDay(database, { date, steps, stepGoal, reportedSteps: steps });
+      putStepDay(database, { date, ...body, reportedSteps: steps });
       const record = { kind: KIND, id: date };
-      outbox.replace({ record, method: 'PUT', path: `/steps/${date}`, body: { steps, stepGoal } });
+      outbox.replace({ record, method: 'PUT', path: `/steps/${date}`, body });
     });
   }
 
-  /** The server's goal for the day stands, since another phone may have reported it first. */
-  function keep(onServer: StepDay): void {
+  function changeTodaysGoal(stepGoal: number): void {
+    const today = selectStepDay(database, localDateOf(device.clock.now()));
+    if (today && today.stepGoal !== stepGoal) {
+      report({ ...today, stepGoal, goalChanges: today.goalChanges + 1 });
+    }
+  }
+
+  /** In a tie the server's goal stands, since another phone may have reported the day first. */
+  function keep(onServer: StepReport): void {
     const stored = selectStepDay(database, onServer.date);
     const reportedSteps = Math.max(onServer.steps, stored?.reportedSteps ?? 0);
     store({ ...mergeStepDay(onServer, stored ?? onServer), reportedSteps });
@@ -56,12 +73,18 @@ export function createStepDays({ changes, database, outbox }: AccountBase): Step
   changes.onChange((change) => {
     if (change.kind === 'stepDay') keep(change.stepDay);
   });
+  lifetime.onEnd(
+    profile.store.subscribe(({ stepGoal }, before) => {
+      if (stepGoal !== before.stepGoal) changeTodaysGoal(stepGoal);
+    }),
+  );
 
   return {
     raise(counted) {
       const stored = selectStepDay(database, counted.date);
       if (counted.steps <= (stored?.steps ?? 0)) return;
-      const day = { ...mergeStepDay(stored, counted), reportedSteps: stored?.reportedSteps ?? 0 };
+      const merged = mergeStepDay(stored, { ...counted, goalChanges: 0 });
+      const day = { ...merged, reportedSteps: stored?.reportedSteps ?? 0 };
       if (isWorthReporting(day)) report(day);
       else store(day);
     },

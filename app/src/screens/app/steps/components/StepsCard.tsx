@@ -3,12 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
-import { Text } from '@/components/Text';
-import { useFormat } from '@/lib/useFormat';
 import type { PedometerStatus } from '@/services/habits/pedometer.service';
-import { useAccount, useUser } from '@/stores/account.store';
+import { useAccount } from '@/stores/account.store';
 import { usePedometerStatus, useRecentActivity, useStepSyncError } from '@/stores/habits.store';
-import { DayRing } from './DayRing';
+import { DayColumn } from './DayColumn';
 import { MotionPrompt } from './MotionPrompt';
 import { StreakLine } from './StreakLine';
 import { TodayArc } from './TodayArc';
@@ -16,9 +14,6 @@ import { TodayArc } from './TodayArc';
 const NOT_COUNTING: PedometerStatus[] = ['unasked', 'denied', 'noSensor'];
 
 export function StepsCard(): ReactNode {
-  const { t } = useTranslation('habits');
-  const format = useFormat();
-  const { stepGoal } = useUser();
   const status = usePedometerStatus();
   const { days, streak } = useRecentActivity();
   const today = days.at(-1);
@@ -30,18 +25,13 @@ export function StepsCard(): ReactNode {
   return (
     <Card className="gap-4">
       {hasArc && <TodayArc day={today} />}
-      {today.stepGoal !== stepGoal && (
-        <Text variant="caption" className="text-center">
-          {t('steps.nextGoal', { goal: format.count(stepGoal) })}
-        </Text>
-      )}
       <MotionPrompt status={status} />
       <SyncRefusal date={today.date} />
       <View className="gap-3 border-t border-border pt-4">
         <StreakLine streak={streak} todayCounts={today.countsForStreak} />
         <View className="-mx-1.5 flex-row">
           {days.map((day) => (
-            <DayRing key={day.date} day={day} isToday={day === today} />
+            <DayColumn key={day.date} day={day} isToday={day === today} />
           ))}
         </View>
       </View>

@@ -5,9 +5,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
+import { ProgressArc } from '@/components/ProgressArc';
 import { LIMITED_TEXT_SCALE, Text } from '@/components/Text';
 import { useFormat } from '@/lib/useFormat';
-import { ProgressArc } from './ProgressArc';
 
 const SIZE = 228;
 
@@ -21,8 +21,7 @@ export function TodayArc({ day }: { day: StepDay }): ReactNode {
 
   return (
     <View accessible aria-label={t('steps.spoken', { steps, goal })} className="-mb-6 self-center">
-      <ProgressArc fraction={day.steps / day.stepGoal} size={SIZE} strokeWidth={18} tone={tone} />
-      <View className="absolute inset-0 items-center justify-center pb-2">
+      <ProgressArc fraction={day.steps / day.stepGoal} size={SIZE} strokeWidth={18} tone={tone}>
         <Icon icon={isMet ? CircleCheck : Footprints} tone={tone} size={24} />
         <Text variant="hero" allowFontScaling={false} className="text-[44px]">
           {steps}
@@ -30,7 +29,7 @@ export function TodayArc({ day }: { day: StepDay }): ReactNode {
         <Text variant="detail" maxFontSizeMultiplier={LIMITED_TEXT_SCALE}>
           {t('steps.ofGoal', { goal })}
         </Text>
-      </View>
+      </ProgressArc>
       <Text
         variant="label"
         tone={isMet ? 'success' : 'muted'}

@@ -5,13 +5,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
+import { ProgressArc } from '@/components/ProgressArc';
 import { LIMITED_TEXT_SCALE, Text } from '@/components/Text';
 import { useFormat } from '@/lib/useFormat';
 import type { RecentDay } from '@/services/habits/step-days.service';
-import { ProgressArc } from './ProgressArc';
 
 /** A day's steps against its goal, with a flame if steps or a session made it count. */
-export function DayRing({ day, isToday }: { day: RecentDay; isToday: boolean }): ReactNode {
+export function DayColumn({ day, isToday }: { day: RecentDay; isToday: boolean }): ReactNode {
   const { t } = useTranslation('habits');
   const format = useFormat();
   const { steps, stepGoal, countsForStreak } = day;
@@ -30,24 +30,19 @@ export function DayRing({ day, isToday }: { day: RecentDay; isToday: boolean }):
       >
         {midnight.toLocaleDateString(undefined, { weekday: 'narrow' })}
       </Text>
-      <View>
-        <ProgressArc
-          fraction={steps / stepGoal}
-          size={34}
-          strokeWidth={3.5}
-          tone={meetsStepGoal(day) ? 'success' : 'accent'}
-        />
-        {countsForStreak && (
-          <View className="absolute inset-0 items-center justify-center">
-            <Icon icon={Flame} size={15} tone="warning" isFilled />
-          </View>
-        )}
-      </View>
+      <ProgressArc
+        fraction={steps / stepGoal}
+        shape="ring"
+        size={32}
+        strokeWidth={3.5}
+        tone={meetsStepGoal(day) ? 'success' : 'accent'}
+      >
+        {countsForStreak && <Icon icon={Flame} size={15} tone="warning" isFilled />}
+      </ProgressArc>
       <Text
         variant="caption"
         tone={isToday ? 'default' : 'muted'}
         maxFontSizeMultiplier={LIMITED_TEXT_SCALE}
-        className="-mt-1"
       >
         {steps < 1000 ? format.count(steps) : t('steps.thousands', { value: thousandsIn(steps) })}
       </Text>
