@@ -7,6 +7,7 @@ import { Icon } from '@/components/Icon';
 import { LeaderboardRow } from '@/components/LeaderboardRow';
 import { QueryView } from '@/components/QueryView';
 import { SectionTitle } from '@/components/SectionTitle';
+import { ProgressArc } from '@/components/ProgressArc';
 import { Text } from '@/components/Text';
 import { useAttempt } from '@/lib/useAttempt';
 import { useFormat } from '@/lib/useFormat';
@@ -14,7 +15,6 @@ import { useAccount } from '@/stores/account.store';
 import { useChallengeBoard } from '@/stores/challenges.store';
 import type { Challenge, ChallengeBoard, Participant } from '@/stores/challenges.store';
 import { useChallengeText } from '../hooks/useChallengeText';
-import { ProgressRing } from './ProgressRing';
 
 export function MemberProgress({ challenge }: { challenge: Challenge }): ReactNode {
   const { t } = useTranslation('challenges');
@@ -84,14 +84,15 @@ function MemberRow({
       value={text.figure(challenge, value).text}
       isMe={userId === account.id}
       trailing={
-        <ProgressRing
-          share={share}
+        <ProgressArc
+          fraction={share}
+          shape="ring"
           size={28}
-          thickness={3}
+          strokeWidth={3}
           tone={completedAt ? 'success' : 'accent'}
         >
           {completedAt !== null && <Icon icon={Check} size={14} tone="success" strokeWidth={3} />}
-        </ProgressRing>
+        </ProgressArc>
       }
     />
   );

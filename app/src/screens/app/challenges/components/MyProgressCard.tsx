@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Figure } from '@/components/Figure';
+import { ProgressArc } from '@/components/ProgressArc';
 import { Text } from '@/components/Text';
 import type { Challenge } from '@/stores/challenges.store';
 import { useChallengeText } from '../hooks/useChallengeText';
 import { standingIn } from '../standing';
 import { ChallengeName } from './ChallengeName';
-import { ProgressRing } from './ProgressRing';
 import { StandingTag, toneOf } from './StandingTag';
 
 interface MyProgressCardProps {
@@ -26,7 +26,7 @@ export function MyProgressCard({ challenge, now }: MyProgressCardProps): ReactNo
       <ChallengeName challenge={challenge} tone={tone} />
       <View className="items-center gap-3">
         {challenge.takesPart && (
-          <ProgressRing share={share} size={184} thickness={12} tone={tone}>
+          <ProgressArc fraction={share} size={184} strokeWidth={12} tone={tone}>
             <View className="w-36 flex-row">
               <Figure
                 label={text.goal(challenge, value)}
@@ -34,7 +34,7 @@ export function MyProgressCard({ challenge, now }: MyProgressCardProps): ReactNo
                 size={36}
               />
             </View>
-          </ProgressRing>
+          </ProgressArc>
         )}
         <StandingTag standing={standing} deadline={challenge.deadline} now={now} />
         <Text className="text-center font-medium">{text.next(challenge, standing, now)}</Text>
