@@ -75,7 +75,7 @@ export function openAccount(device: Device, id: string, user?: User): Account {
     sessions,
     routes,
     routeTimes,
-    routeGuide: createRouteGuide(base, { recorder, routes, routeTimes }),
+    routeGuide: createRouteGuide(base, { cues, recorder, routes, routeTimes }),
     recorder,
     cues,
     events: createEvents(base, socket, recorder),
