@@ -8,6 +8,7 @@ import { logFault } from '@/lib/log-fault';
 import type { AccountBase } from '../account-base';
 import type { Profile } from '../profile.service';
 import { batched } from './batched';
+import { createOwnTotals } from './own-totals';
 import { recentDates } from './recent-dates';
 import type { StepDays } from './step-days.service';
 import { watchNewSteps } from './step-watch';
@@ -34,6 +35,7 @@ export function createPedometer(base: AccountBase, profile: Profile, days: StepD
   const { database, device, lifetime } = base;
   const { clock, lifecycle, stepCounter } = device;
   const store = createStore<{ status: PedometerStatus }>(() => ({ status: 'checking' }));
+  const ownTotalOn = createOwnTotals(base);
   const watched = createWatchedSteps(database);
   const saveSoon = batched(lifetime, SAVE_EVERY_MS, saveWatched);
   const rereadSoon = batched(lifetime, stepCounter.totalLagMs, rereadTotals);
@@ -50,7 +52,7 @@ export function createPedometer(base: AccountBase, profile: Profile, days: StepD
 
   async function readTotals(dates: string[]): Promise<void> {
     for (const date of dates) {
-      const steps = await stepCounter.totalOn(date);
+      const steps = await ownTotalOn(date);
       if (isStarted) raise(date, steps);
     }
   }
