@@ -3,6 +3,7 @@ import { challengesScreens, type ChallengesParams } from './challenges.screens';
 import { chatScreens, type ChatParams } from './chat.screens';
 import { eventsScreens, type EventsParams } from './events.screens';
 import { groupsScreens, type GroupsParams } from './groups.screens';
+import { guidesScreens, type GuidesParams } from './guides.screens';
 import { habitsScreens, type HabitsParams } from './habits.screens';
 import { homeScreens, type HomeParams } from './home.screens';
 import type { OnboardingParams } from './onboarding.screens';
@@ -15,6 +16,7 @@ type SignedInParams = ChallengesParams &
   ChatParams &
   EventsParams &
   GroupsParams &
+  GuidesParams &
   HabitsParams &
   HomeParams &
   ProfileParams &
@@ -26,6 +28,7 @@ export const signedInScreens: ScreenTable<SignedInParams> = {
   ...chatScreens,
   ...eventsScreens,
   ...groupsScreens,
+  ...guidesScreens,
   ...habitsScreens,
   ...homeScreens,
   ...profileScreens,

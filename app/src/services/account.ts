@@ -5,6 +5,8 @@ import { createBlocks } from './blocks.service';
 import type { Blocks } from './blocks.service';
 import { createChats } from './chat/chat.service';
 import type { Chats } from './chat/chat.service';
+import { createCoach } from './coach/coach';
+import type { Coach } from './coach/coach';
 import { createCues } from './cues.service';
 import type { Cues } from './cues.service';
 import { createEvents } from './events/events.service';
@@ -47,6 +49,7 @@ export interface Account extends AccountBase {
   routeGuide: RouteGuide;
   recorder: Recorder;
   cues: Cues;
+  coach: Coach;
   events: Events;
   habits: Habits;
 }
@@ -78,6 +81,7 @@ export function openAccount(device: Device, id: string, user?: User): Account {
     routeGuide: createRouteGuide(base, { cues, recorder, routes, routeTimes }),
     recorder,
     cues,
+    coach: createCoach(base, { recorder, profile, cues }),
     events: createEvents(base, socket, recorder),
     habits: createHabits(base, profile),
   };

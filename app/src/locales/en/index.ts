@@ -2,8 +2,10 @@ import { activity } from './activity';
 import { challenges } from './challenges';
 import { chat } from './chat';
 import { common } from './common';
+import { cues } from './cues';
 import { events } from './events';
 import { groups } from './groups';
+import { guides } from './guides';
 import { habits } from './habits';
 import { history } from './history';
 import { home } from './home';
@@ -21,8 +23,10 @@ export const en = {
   challenges,
   chat,
   common,
+  cues,
   events,
   groups,
+  guides,
   habits,
   history,
   home,

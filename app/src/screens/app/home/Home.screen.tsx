@@ -7,6 +7,8 @@ import { ScrollPage } from '@/layouts/ScrollPage';
 import { BadgeCelebration } from '../badges/components/BadgeCelebration';
 import { BadgesTile } from '../badges/components/BadgesTile';
 import { ActiveChallenges } from '../challenges/components/ActiveChallenges';
+import { GuidesTile } from '../guides/components/GuidesTile';
+import { NextWorkoutCard } from '../guides/components/NextWorkoutCard';
 import { RoutesTile } from '../routes/components/RoutesTile';
 import { StepsCard } from '../steps/components/StepsCard';
 import { RecentSessions } from './components/RecentSessions';
@@ -27,8 +29,10 @@ export function HomeScreen(): ReactNode {
       <StartButton />
       <View className="flex-row gap-3">
         <RoutesTile />
+        <GuidesTile />
         <BadgesTile />
       </View>
+      <NextWorkoutCard />
       <ActiveChallenges />
       <WeekCard />
       <RecentSessions />

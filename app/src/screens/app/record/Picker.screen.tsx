@@ -12,6 +12,7 @@ import type { ScreenProps } from '@/navigation/screens';
 import { useRecordingState } from '@/stores/recorder.store';
 import { useRecentSessions, useSessionPages } from '@/stores/sessions.store';
 import { EventChoice } from '../events/components/EventChoice';
+import { ChosenWorkout } from '../guides/components/ChosenWorkout';
 import { RouteChoice } from '../routes/components/RouteChoice';
 import { ActivityChoice } from './components/ActivityChoice';
 import { BackgroundExplanation } from './components/BackgroundExplanation';
@@ -61,7 +62,14 @@ export function PickerScreen({ navigation, route }: ScreenProps<'Picker'>): Reac
           message={t('picker.failed.message')}
         />
       )}
-      <ActivityChoice value={type} onChange={setType} />
+      {route.params?.workoutId ? (
+        <ChosenWorkout
+          id={route.params.workoutId}
+          onRemove={() => navigation.setParams({ workoutId: null })}
+        />
+      ) : (
+        <ActivityChoice value={type} onChange={setType} />
+      )}
       <EventChoice
         type={type}
         eventId={route.params?.eventId ?? null}

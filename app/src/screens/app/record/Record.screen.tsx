@@ -6,6 +6,7 @@ import type { ScreenProps } from '@/navigation/screens';
 import { useRecording } from '@/stores/recorder.store';
 import { useRouteLines } from '@/stores/routes.store';
 import { EventProgress } from '../events/components/EventProgress';
+import { LiveStep } from '../guides/components/LiveStep';
 import { RouteStatus } from '../routes/components/RouteStatus';
 import { LiveFigures } from './components/LiveFigures';
 import { RecordControls } from './components/RecordControls';
@@ -34,6 +35,7 @@ export function RecordScreen({ navigation }: ScreenProps<'Record'>): ReactNode {
       <RecordStatus recording={recording} />
       <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow gap-2 px-4 pb-1">
         <RecordWarnings isStorageFull={recording.isStorageFull} />
+        <LiveStep recording={recording} />
         {recording.eventId !== null && <EventProgress recording={recording} />}
         <RouteStatus />
         {/* The map takes whatever height the rest leaves. */}
