@@ -25,16 +25,26 @@ const NUDGES = [
 ] as const;
 
 /** Picks a point without map tiles: a tap moves it over a grid that is drawn to scale. */
-export function PointGrid(props: PointPickerProps): ReactNode {
+export function PointGrid({ point, onChange }: PointPickerProps): ReactNode {
+  const { t } = useTranslation('groups');
   const [size, onLayout] = useSize();
   return (
-    <View className="flex-1 bg-surface" onLayout={onLayout}>
-      {size && <SizedPointGrid {...props} size={size} />}
+    <View className="flex-1 justify-center bg-surface" onLayout={onLayout}>
+      {point && size && <SizedPointGrid point={point} onChange={onChange} size={size} />}
+      {!point && (
+        <Text tone="muted" className="px-6 text-center">
+          {t('home.noMap')}
+        </Text>
+      )}
     </View>
   );
 }
 
-function SizedPointGrid({ point, onChange, size }: PointPickerProps & { size: Size }): ReactNode {
+interface SizedPointGridProps extends Required<PointPickerProps> {
+  size: Size;
+}
+
+function SizedPointGrid({ point, onChange, size }: SizedPointGridProps): ReactNode {
   const { t } = useTranslation('map');
   const [camera, setCamera] = useState({ centre: point, metresPerPixel: METRES_PER_PIXEL.first });
   const viewport = { ...size, ...camera };

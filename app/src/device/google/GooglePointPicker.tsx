@@ -9,6 +9,7 @@ import { toCoordinate } from './BaseMap';
 import { FollowingMap } from './FollowingMap';
 
 const TOWN_SPAN_M = 5000;
+const WHOLE_WORLD = { centre: { lat: 20, lng: 0 }, spanM: 10_000_000 };
 
 export function GooglePointPicker({ point, onChange }: PointPickerProps): ReactNode {
   const { t } = useTranslation('map');
@@ -22,18 +23,19 @@ export function GooglePointPicker({ point, onChange }: PointPickerProps): ReactN
 
   return (
     <FollowingMap
-      centre={point}
-      spanM={TOWN_SPAN_M}
+      {...(point ? { centre: point, spanM: TOWN_SPAN_M } : WHOLE_WORLD)}
       accessibilityLabel={t('picker.label')}
       onPress={(event) => moveTo(event.nativeEvent.coordinate)}
       onPoiClick={(event) => moveTo(event.nativeEvent.coordinate)}
     >
-      <Marker
-        draggable
-        coordinate={toCoordinate(point)}
-        pinColor={accent}
-        onDragEnd={(event) => moveTo(event.nativeEvent.coordinate)}
-      />
+      {point && (
+        <Marker
+          draggable
+          coordinate={toCoordinate(point)}
+          pinColor={accent}
+          onDragEnd={(event) => moveTo(event.nativeEvent.coordinate)}
+        />
+      )}
     </FollowingMap>
   );
 }

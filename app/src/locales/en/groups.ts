@@ -9,8 +9,6 @@ export const groups = {
   visibility: { public: 'Public', private: 'Private' },
   lists: { label: 'Which groups', mine: 'My groups', nearby: 'Nearby' },
   mine: {
-    unread_one: '{{count}} unread message',
-    unread_other: '{{count}} unread messages',
     empty: {
       title: 'No groups yet',
       message: 'Plan routes in a chat, and share a weekly leaderboard.',
@@ -60,8 +58,9 @@ export const groups = {
   home: {
     label: 'Home point',
     hint: 'Tap the map where you usually meet. It is saved only to about a kilometre.',
+    noMap: 'Start from your location, or type the coordinates.',
     locate: 'Use my location',
-    notLocated: 'Your location isn’t available. Tap the map, or type the coordinates.',
+    notLocated: 'Your location isn’t available. You can type the coordinates instead.',
     type: 'Type coordinates',
     coordinates: 'Latitude and longitude',
     coordinatesHint: 'Such as 55.95, -3.19. You can copy them from any maps app.',
@@ -104,7 +103,7 @@ export const groups = {
       last: 'Nothing was recorded last week.',
     },
   },
-  menu: { label: 'Group options', invite: 'Invite people', report: 'Report group' },
+  menu: { label: 'Group options', invite: 'Invite people' },
   leave: {
     action: 'Leave group',
     title: 'Leave {{name}}?',
@@ -128,7 +127,6 @@ export const groups = {
   member: {
     unnamed: 'New member',
     offline: 'The list may be out of date, and changes need a connection.',
-    report: 'Report member',
     promote: {
       action: 'Make admin',
       title: 'Make {{name}} an admin?',

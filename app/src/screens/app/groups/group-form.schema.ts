@@ -8,3 +8,5 @@ export const groupFormSchema = groupFieldsSchema
     home: z.object({ lat: latitudeSchema, lng: longitudeSchema }, 'Choose where the group meets.'),
   })
   .transform(({ home, ...fields }) => ({ ...fields, homeLat: home.lat, homeLng: home.lng }));
+
+export type GroupFormValues = z.input<typeof groupFormSchema>;

@@ -13,7 +13,7 @@ import { OfflineNotice } from '@/components/OfflineNotice';
 import { Segments } from '@/components/Segments';
 import { useSubmit } from '@/components/useSubmit';
 import { FormPage } from '@/layouts/FormPage';
-import { groupFormSchema } from '../group-form.schema';
+import { groupFormSchema, type GroupFormValues } from '../group-form.schema';
 import { useWhereabouts } from '../hooks/useWhereabouts';
 import { HomePointField } from './HomePointField';
 
@@ -31,7 +31,7 @@ export function GroupForm({ saved, submitLabel, onSubmit }: GroupFormProps): Rea
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const here = useWhereabouts().data?.point;
-  const form = useForm({
+  const form = useForm<GroupFormValues, unknown, GroupFields>({
     resolver: zodResolver(groupFormSchema),
     defaultValues: {
       name: saved?.name ?? '',
