@@ -13,7 +13,8 @@ export interface TrackMapProps {
 }
 
 export interface PointPickerProps {
-  point: LatLng;
+  /** Left out until one is picked. */
+  point?: LatLng;
   onChange(point: LatLng): void;
 }
 
