@@ -9,6 +9,7 @@ import { SESSIONS } from '@/database/sessions.table';
 import { i18n } from '@/locales/i18n';
 import type { AccountBase } from '../account-base';
 import { inBackground } from '../api/in-background';
+import type { Cues } from '../cues.service';
 import type { Recorder } from '../recorder/recorder.service';
 import type { RecordingProgress } from '../recorder/recording';
 import { cueBetween } from './route-cue';
@@ -22,6 +23,7 @@ export interface RouteGuide {
 }
 
 interface Parts {
+  cues: Cues;
   recorder: Recorder;
   routes: Routes;
   routeTimes: RouteTimes;
@@ -37,7 +39,7 @@ interface Following {
 
 export function createRouteGuide(base: AccountBase, parts: Parts): RouteGuide {
   const { database, device } = base;
-  const { recorder, routes, routeTimes } = parts;
+  const { cues, recorder, routes, routeTimes } = parts;
   const store = createStore<{ standing: RouteStanding | null }>(() => ({ standing: null }));
   let following: Following | null = null;
 
@@ -75,10 +77,7 @@ export function createRouteGuide(base: AccountBase, parts: Parts): RouteGuide {
     const before = following.follower.standing(null);
     const standing = catchUp(following);
     const cue = cueBetween(before, standing);
-    if (cue && progress.state === 'recording') {
-      device.voice.vibrate();
-      device.voice.say(i18n.t(`routes:cues.${cue}`));
-    }
+    if (cue && progress.state === 'recording') cues.give(i18n.t(`routes:cues.${cue}`));
     show(standing);
   }
 
