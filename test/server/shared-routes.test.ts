@@ -24,7 +24,7 @@ async function savedLoop(lengthM = 5000) {
   const routeId = randomUUID();
   const path = `/routes/${routeId}`;
   const polyline = encodeLine(loopFromHome(lengthM));
-  await ana.put(path, { name: 'Home loop', polyline });
+  await ana.put(path, { name: 'Home loop', polyline, sourceSessionId: randomUUID() });
   const share = (fields = {}) => postMessage(ana, group, '', { routeId, ...fields });
   return { ana, ben, group, routeId, path, polyline, share };
 }
@@ -40,6 +40,14 @@ test('others get a 5 km loop from home cut 200 to 400 m from its ends', async ()
   const nearestM = nearestToHomeM([polyline, ...pieces, ...route.thumbnail]);
   expect(nearestM).toBeGreaterThan(200);
   expect(nearestM).toBeLessThan(400);
+});
+
+test("others aren't told which session a route was saved from", async () => {
+  const { ben, path, share } = await savedLoop();
+  await share({ wholeRoute: true });
+  const { body } = await ben.get(path);
+  expect(body.whole).toBe(true);
+  expect(body).not.toHaveProperty('sourceSessionId');
 });
 
 test("others aren't told the length of the hidden part", async () => {
