@@ -44,6 +44,7 @@ export const chat = {
   },
   menu: {
     label: 'Message options',
+    openRoute: 'Open route',
     copy: 'Copy text',
     copied: 'Copied',
     report: 'Report message',

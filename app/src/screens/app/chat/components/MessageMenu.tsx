@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
 import Flag from 'lucide-react-native/icons/flag';
+import RouteIcon from 'lucide-react-native/icons/route';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '@/components/ActionSheet';
@@ -21,6 +23,7 @@ interface MessageMenuProps {
 export function MessageMenu({ message, onClose }: MessageMenuProps): ReactNode {
   const { t } = useTranslation('chat');
   const { id: myId, device } = useAccount();
+  const navigation = useNavigation();
   const format = useFormat();
   const toast = useToasts();
   const [reported, setReported] = useState<ReportTarget | null>(null);
@@ -31,9 +34,16 @@ export function MessageMenu({ message, onClose }: MessageMenuProps): ReactNode {
   }
 
   function actionsFor(chosen: Message): MenuAction[] {
-    const { id, authorId, text } = chosen;
+    const { id, authorId, text, routeId } = chosen;
     const name = authorNameOf(chosen);
     const actions: MenuAction[] = [];
+    if (routeId !== null) {
+      actions.push({
+        label: t('menu.openRoute'),
+        icon: RouteIcon,
+        onPress: () => navigation.navigate('SharedRoute', { id: routeId }),
+      });
+    }
     if (text !== '') actions.push({ label: t('menu.copy'), icon: Copy, onPress: () => copy(text) });
     if (authorId === myId) return actions;
 
