@@ -14,6 +14,8 @@ function findChromium(): string {
 export default defineConfig({
   testDir: 'test/browser',
   reporter: 'list',
+  // Each worker would start a server and a bundler of its own.
+  workers: 1,
   // Most of this is for Metro's first bundle.
   timeout: 300_000,
   expect: { timeout: 20_000 },

@@ -13,6 +13,7 @@ div[style*='safe-area-inset-top'] {
 /* On a phone, a multiline input grows with its text. */
 textarea {
   field-sizing: content;
+  resize: none;
 }
 
 /* CSS has no box-none. */
