@@ -44,6 +44,8 @@ async function keepRecords(server, ana, event) {
   const { body: route } = await ana.put(`/routes/${randomUUID()}`, { name: 'Canal', polyline });
   const today = new Date(server.clock.now()).toISOString().slice(0, 10);
   await ana.put(`/steps/${today}`, { steps: 4321, stepGoal: 8000 });
+  const first = { week: 1, slot: 1 };
+  await ana.put('/me/plan', { progress: { planId: 'first-5k', from: first, done: [first] } });
   await ana.delete(`/sessions/${randomUUID()}`);
   return { session, route };
 }

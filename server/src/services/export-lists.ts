@@ -5,6 +5,11 @@ export const EXPORT_LISTS = {
     FROM routes WHERE owner_id = ? ORDER BY created_at, id`,
   steps: `
     SELECT date, steps, step_goal AS stepGoal FROM step_days WHERE user_id = ? ORDER BY date`,
+  'training-plan': `
+    SELECT plan_id AS planId, from_week AS fromWeek, from_slot AS fromSlot
+    FROM plan_progress WHERE user_id = ? ORDER BY plan_id`,
+  'training-plan-done': `
+    SELECT week, slot FROM plan_ticks WHERE user_id = ? ORDER BY week, slot`,
   badges: `
     SELECT code, earned_at AS earnedAt FROM user_badges WHERE user_id = ? ORDER BY earned_at, code`,
   groups: `
