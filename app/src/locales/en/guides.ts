@@ -38,7 +38,7 @@ export const guides = {
     facts_one: '{{count}} week · {{level}}',
     facts_other: '{{count}} weeks · {{level}}',
     week: 'Week {{week}}',
-    nextFacts: 'Week {{week}}, workout {{slot}} · {{time}}',
+    nextFacts: '{{time}} · Week {{week}}, workout\u00a0{{slot}}',
     see: 'See plan',
     place: 'Week {{week}}, workout {{slot}}',
     weekDone: '{{done}} of {{total}}',

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SectionTitle } from '@/components/SectionTitle';
 import { Segments } from '@/components/Segments';
 import { ScrollPage } from '@/layouts/ScrollPage';
 import type { ScreenProps } from '@/navigation/screens';
@@ -16,12 +17,13 @@ export function MealPlanScreen({ route }: ScreenProps<'MealPlan'>): ReactNode {
 
   const days = plan.days.map(({ day, meals }) => ({
     value: String(day),
-    label: t('meals.day', { day }),
+    label: String(day),
     meals,
   }));
   return (
     <ScrollPage>
       <GuideHeading guide={plan} />
+      <SectionTitle title={t('meals.day', { day: chosenDay })} />
       <Segments label={t('meals.days')} options={days} value={chosenDay} onChange={setChosenDay} />
       <DayMenu meals={days.find(({ value }) => value === chosenDay)?.meals ?? []} />
     </ScrollPage>

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
+import { useIsTallPhone } from '@/lib/useIsTallPhone';
 import type { Recording } from '@/services/recorder/recording';
 import { useAccount } from '@/stores/account.store';
 import { useLiveWorkout } from '@/stores/guides.store';
@@ -15,6 +16,7 @@ import { StepClock } from './StepClock';
 export function LiveStep({ recording }: { recording: Recording }): ReactNode {
   const { t } = useTranslation('guides');
   const { skip } = useAccount().coach.workout;
+  const isTall = useIsTallPhone();
   const workout = useLiveWorkout(recording.id);
   if (!workout) return null;
 
@@ -26,10 +28,10 @@ export function LiveStep({ recording }: { recording: Recording }): ReactNode {
   }
 
   return (
-    <View className="gap-1 rounded-3xl border-2 border-accent/40 bg-accent/10 px-3 py-2">
+    <View className="gap-1 rounded-3xl border-2 border-accent/40 bg-surface px-3 py-2">
       <View className="flex-row items-center gap-3">
-        <StepClock position={position} />
-        <Text variant="strong" className="flex-1 leading-tight">
+        <StepClock position={position} size={isTall ? 88 : 72} />
+        <Text variant={isTall ? 'section' : 'strong'} className="flex-1 leading-tight">
           {step.label}
         </Text>
         <IconButton

@@ -4,20 +4,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CountdownCircleTimer, type ColorFormat } from 'react-native-countdown-circle-timer';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Text } from '@/components/Text';
 import { useToneColor } from '@/components/tone';
 import { spokenDuration } from '@/lib/spoken-duration';
-
-const SHARE_OF_SCREEN_HEIGHT = 0.11;
 
 /** The theme's colours are hex, which the circle's types ask to see. */
 const hex = (color: string): ColorFormat => `#${color.slice(1)}`;
 
 /** Counts a timed step down, and an open one up. */
-export function StepClock({ position }: { position: StepPosition }): ReactNode {
+export function StepClock({ position, size }: { position: StepPosition; size: number }): ReactNode {
   const { t } = useTranslation('guides');
-  const size = Math.round(useSafeAreaFrame().height * SHARE_OF_SCREEN_HEIGHT);
   const color = useToneColor('accent');
   const trailColor = useThemeColor('border');
   const { elapsedSeconds, remainingSeconds } = position;
