@@ -29,7 +29,7 @@ export function Segments<Value extends string>({
               aria-selected={isSelected}
               onPress={() => onChange(option.value)}
               className={clsx(
-                'min-h-11 grow items-center justify-center rounded-full px-2.5 active:opacity-60',
+                'min-h-11 min-w-11 grow items-center justify-center rounded-full px-2.5 active:opacity-60',
                 isSelected && 'bg-segment shadow-surface',
               )}
             >

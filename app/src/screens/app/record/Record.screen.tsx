@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { MapCard } from '@/components/MapCard';
 import { FixedPage } from '@/layouts/FixedPage';
+import { useIsTallPhone } from '@/lib/useIsTallPhone';
 import type { ScreenProps } from '@/navigation/screens';
 import { useRecording } from '@/stores/recorder.store';
 import { useRouteLines } from '@/stores/routes.store';
@@ -17,6 +18,7 @@ import { RecordWarnings } from './components/RecordWarnings';
 export function RecordScreen({ navigation }: ScreenProps<'Record'>): ReactNode {
   const recording = useRecording();
   const guide = useRouteLines(recording?.routeId ?? null);
+  const isTall = useIsTallPhone();
   const isFinished = recording?.state === 'finished';
 
   // Finish and the time limit both lead here.
@@ -29,6 +31,18 @@ export function RecordScreen({ navigation }: ScreenProps<'Record'>): ReactNode {
   const { lines, tail, lastFix } = recording;
   // Until the first steps make a line, the map shows where the mover stands.
   const isAtStart = lastFix !== null && lines.length === 0 && tail.length === 0;
+  // The map takes whatever height the rest leaves.
+  const map = (
+    <MapCard
+      isLive
+      lines={lines}
+      guide={guide}
+      tail={isAtStart ? [[lastFix]] : tail}
+      className="min-h-32 flex-1"
+    />
+  );
+  // On a short phone a workout's step takes the map's place, and the map is a scroll away.
+  const isMapLast = !isTall && recording.workoutId !== null;
 
   return (
     <FixedPage footer={<RecordControls isPaused={recording.state === 'paused'} />}>
@@ -38,15 +52,9 @@ export function RecordScreen({ navigation }: ScreenProps<'Record'>): ReactNode {
         <LiveStep recording={recording} />
         {recording.eventId !== null && <EventProgress recording={recording} />}
         <RouteStatus />
-        {/* The map takes whatever height the rest leaves. */}
-        <MapCard
-          isLive
-          lines={lines}
-          guide={guide}
-          tail={isAtStart ? [[lastFix]] : tail}
-          className="min-h-32 flex-1"
-        />
+        {!isMapLast && map}
         <LiveFigures recording={recording} />
+        {isMapLast && map}
       </ScrollView>
     </FixedPage>
   );

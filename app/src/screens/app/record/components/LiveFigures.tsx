@@ -2,20 +2,19 @@ import { averageSpeedMps } from '@wayfellow/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Figure } from '@/components/Figure';
 import { tempoKindOf } from '@/lib/format-quantities';
 import { useFormat } from '@/lib/useFormat';
+import { useIsTallPhone } from '@/lib/useIsTallPhone';
 import type { Recording } from '@/services/recorder/recording';
 
-const TALL_PHONE_HEIGHT = 700;
 const TALL_PHONE_SIZES = { first: 96, second: 48, third: 30 };
 const SHORT_PHONE_SIZES = { first: 64, second: 36, third: 24 };
 
 export function LiveFigures({ recording }: { recording: Recording }): ReactNode {
   const { t } = useTranslation('activity');
   const format = useFormat();
-  const isTall = useSafeAreaFrame().height >= TALL_PHONE_HEIGHT;
+  const isTall = useIsTallPhone();
   const { first, second, third } = isTall ? TALL_PHONE_SIZES : SHORT_PHONE_SIZES;
   const { type, distanceM, unpausedSeconds, speedMps, elevGainM, calories } = recording;
   const tempoKind = tempoKindOf(type);
