@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import mysql from 'mysql2/promise';
 
 const SERVER_URL = process.env.DATABASE_URL ?? 'mysql://root@127.0.0.1:3306';
+const LOOPBACK_HOSTS = ['127.0.0.1', 'localhost'];
 
 /** Creates a database on DATABASE_URL's server unless it is there, and resolves to its address. */
 export async function ensureDatabase(name: string): Promise<string> {
@@ -17,6 +18,9 @@ export async function createScratchDatabase(): Promise<{ url: string; drop(): Pr
 function addressOf(name: string): string {
   const url = new URL(SERVER_URL);
   url.pathname = `/${name}`;
+  // Without TLS, MySQL 8 takes a password only under its own key. Over loopback, that is safe to fetch.
+  if (LOOPBACK_HOSTS.includes(url.hostname))
+    url.searchParams.set('allowPublicKeyRetrieval', 'true');
   return url.href;
 }
 
