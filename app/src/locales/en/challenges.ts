@@ -1,9 +1,10 @@
 export const challenges = {
   compete: { title: 'Compete', challenges: 'Challenges', events: 'Events' },
-  kind: { distance: 'Distance', consistency: 'Every week', personalBest: 'Personal best' },
+  kind: { distance: 'Distance', consistency: 'Weekly', personalBest: 'Best time' },
   title: {
     distance: '{{verb}} {{distance}}',
     consistency_one: '{{verb}} once a week',
+    twiceAWeek: '{{verb}} twice a week',
     consistency_other: '{{verb}} {{count}} times a week',
     personalBest: '{{verb}} your fastest {{distance}}',
   },
@@ -38,7 +39,7 @@ export const challenges = {
     sessions_one: 'of 1 session',
     sessions_other: 'of {{count}} sessions',
     best: 'best attempt',
-    noAttempt: 'no attempt yet',
+    noAttempt: 'No attempt',
   },
   next: {
     cancelled: 'Called off before its deadline.',
@@ -88,7 +89,7 @@ export const challenges = {
   members: {
     title: 'Members',
     finished: '{{completed}} of {{all}} finished',
-    completed: 'Finished · {{day}}',
+    completed: 'Done {{day}}',
     percent: '{{percent}}%',
     unnamed: 'New member',
     more: 'Show more members',

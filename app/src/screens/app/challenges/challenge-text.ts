@@ -40,6 +40,7 @@ export function challengeText(
 
   function title({ kind, activityType, targetValue }: ChallengeTerms): string {
     const verb = t(`verb.${activityType}`);
+    if (kind === 'consistency' && targetValue === 2) return t('title.twiceAWeek', { verb });
     if (kind === 'consistency') return t('title.consistency', { verb, count: targetValue });
 
     const effort = kind === 'personalBest' && effortAt(targetValue);

@@ -17,6 +17,7 @@ export function ChallengeCard({ challenge }: { challenge: Challenge }): ReactNod
   const now = useNow();
   const { id, deadline, progress } = challenge;
   const standing = standingIn(challenge, now);
+  const figure = text.figure(challenge, progress.value);
   const goal = text.goal(challenge, progress.value);
 
   return (
@@ -24,9 +25,11 @@ export function ChallengeCard({ challenge }: { challenge: Challenge }): ReactNod
       <ChallengeName challenge={challenge} tone={toneOf(standing)} />
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Text variant="detail" className="shrink">
-          <Text variant="strong" className="tabular-nums">
-            {text.figure(challenge, progress.value).text}
-          </Text>{' '}
+          {!figure.isUnknown && (
+            <Text variant="strong" className="tabular-nums">
+              {figure.text}{' '}
+            </Text>
+          )}
           {goal}
         </Text>
         <StandingTag standing={standing} deadline={deadline} now={now} />

@@ -1,3 +1,4 @@
+import { localDateOf } from '@wayfellow/core';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -73,7 +74,7 @@ function MemberRow({
   const account = useAccount();
   const { userId, displayName, rank, value, share, completedAt } = member;
   const detail = completedAt
-    ? t('members.completed', { day: format.day(Date.parse(completedAt)) })
+    ? t('members.completed', { day: format.shortDate(localDateOf(Date.parse(completedAt))) })
     : t('members.percent', { percent: Math.min(Math.round(share * 100), 99) });
 
   return (

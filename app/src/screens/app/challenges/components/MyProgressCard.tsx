@@ -26,15 +26,17 @@ export function MyProgressCard({ challenge, now }: MyProgressCardProps): ReactNo
       <ChallengeName challenge={challenge} tone={tone} />
       <View className="items-center gap-3">
         {challenge.takesPart && (
-          <ProgressArc fraction={share} size={184} strokeWidth={12} tone={tone}>
-            <View className="w-36 flex-row">
-              <Figure
-                label={text.goal(challenge, value)}
-                quantity={text.figure(challenge, value)}
-                size={36}
-              />
-            </View>
-          </ProgressArc>
+          <View className="-mb-5">
+            <ProgressArc fraction={share} size={184} strokeWidth={12} tone={tone}>
+              <View className="w-36 flex-row">
+                <Figure
+                  label={text.goal(challenge, value)}
+                  quantity={text.figure(challenge, value)}
+                  size={36}
+                />
+              </View>
+            </ProgressArc>
+          </View>
         )}
         <StandingTag standing={standing} deadline={challenge.deadline} now={now} />
         <Text className="text-center font-medium">{text.next(challenge, standing, now)}</Text>
