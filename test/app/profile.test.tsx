@@ -37,6 +37,16 @@ test('the chosen theme is back after a relaunch', async () => {
   expect(Uniwind).toMatchObject({ currentTheme: 'light', hasAdaptiveThemes: false });
 });
 
+test('cues stay switched off after a relaunch', async () => {
+  await openProfile();
+  await press(/^Cues/);
+
+  await relaunch();
+
+  await press('Profile');
+  expect(await screen.findByRole('switch', { name: /^Cues/ })).not.toBeChecked();
+});
+
 test('a message to support waits offline, and is open once it is sent', async () => {
   await openProfile({ isOnline: false });
   await press('Help and support');

@@ -25,6 +25,7 @@ export const profile = {
     hint: 'A day that already has steps keeps the goal that it had.',
   },
   theme: { title: 'Theme', system: 'Match phone', dark: 'Dark', light: 'Light' },
+  cues: { title: 'Cues', detail: 'Voice and vibration for splits, workouts and leaving a route' },
   refused: { title: 'Your changes weren’t saved', undo: 'Undo changes' },
   invite: 'Invite friends',
   support: {
@@ -67,7 +68,7 @@ export const profile = {
       points: [
         'Your email address or phone number.',
         'Your sessions: the track, the title and the splits.',
-        'Your weight, steps, streak, badges and solo challenges.',
+        'Your weight, steps, streak, badges, solo challenges and training plan.',
         'Your routes, until you share one.',
         'Whom you block, and what you report.',
       ],

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount, useUser } from '@/stores/account.store';
 import { THEMES, useThemeSetting } from '@/stores/theme.store';
 import { ChoiceSetting } from './ChoiceSetting';
+import { CuesSetting } from './CuesSetting';
 import { SettingsGroup } from './SettingsGroup';
 
 const THEME_ICONS = { system: Smartphone, dark: Moon, light: Sun };
@@ -43,6 +44,7 @@ export function AppSettings(): ReactNode {
         value={theme}
         onChange={chooseTheme}
       />
+      <CuesSetting />
     </SettingsGroup>
   );
 }

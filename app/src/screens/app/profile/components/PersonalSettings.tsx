@@ -15,6 +15,7 @@ export function PersonalSettings(): ReactNode {
   const { profile } = useAccount();
   const { units, ...user } = useUser();
   const format = useFormat();
+  const name = user.displayName ?? '';
   const weight = user.weightKg === null ? '' : weightAsTyped(units, user.weightKg);
 
   return (
@@ -22,16 +23,17 @@ export function PersonalSettings(): ReactNode {
       <TypedSetting
         icon={User}
         title={t('name.title')}
+        detail={name}
         label={t('onboarding:about.name')}
         hint={t('onboarding:about.nameHint')}
-        initialValue={user.displayName ?? ''}
+        initialValue={name}
         schema={displayNameSchema}
         onSave={(displayName) => profile.update({ displayName })}
       />
       <TypedSetting
         icon={Weight}
         title={t('weight.title')}
-        shownValue={weight ? t(`weight.${units}`, { value: weight }) : t('weight.unset')}
+        value={weight ? t(`weight.${units}`, { value: weight }) : t('weight.unset')}
         label={t(`onboarding:about.${units}.weight`)}
         hint={t('onboarding:about.weightHint')}
         inputMode="decimal"
@@ -45,7 +47,7 @@ export function PersonalSettings(): ReactNode {
         label={t('stepGoal.label')}
         hint={t('stepGoal.hint')}
         inputMode="numeric"
-        shownValue={format.count(user.stepGoal)}
+        value={format.count(user.stepGoal)}
         initialValue={String(user.stepGoal)}
         schema={typedStepGoalSchema}
         onSave={(stepGoal) => profile.update({ stepGoal })}

@@ -7,14 +7,16 @@ type SheetFields<Value> = Omit<ComponentProps<typeof RenameSheet<Value>>, 'isOpe
 
 interface TypedSettingProps<Value> extends SheetFields<Value> {
   icon: LucideIcon;
-  /** What the row shows, where that differs from what the field starts with. */
-  shownValue?: string;
+  value?: string;
+  /** In place of `value`, for one that may be too long to sit beside the title. */
+  detail?: string;
 }
 
 /** A row that opens a sheet with one field. */
 export function TypedSetting<Value>({
   icon,
-  shownValue,
+  value,
+  detail,
   ...sheet
 }: TypedSettingProps<Value>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
@@ -23,7 +25,8 @@ export function TypedSetting<Value>({
       <Row
         icon={icon}
         title={sheet.title}
-        value={shownValue ?? sheet.initialValue}
+        value={value}
+        detail={detail}
         onPress={() => setIsOpen(true)}
       />
       <RenameSheet {...sheet} isOpen={isOpen} onClose={() => setIsOpen(false)} />
