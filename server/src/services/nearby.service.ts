@@ -1,14 +1,13 @@
-import { boxesAround, EARTH_RADIUS_M, type LatLng } from '@wayfellow/core';
+import { type LatLng, leastMetresTo, metresBetween, mostMetresTo } from '@wayfellow/core';
 import type { Sql } from '../lib/database';
 import { type Page, toPage } from '../lib/page';
 import type { NearbyGroup } from '../schemas/group.schema';
+import { GLOBE, homesUnlessCrowded, splitTile } from './group-tile.service';
 import { getGroups } from './group.service';
 
 const NEARBY_PAGE_SIZE = 20;
-/** How far past the cursor we look, until a page is full. The last one reaches the antipodes. */
-const REACHES_M = [5_000, 25_000, 100_000, 400_000, 1_500_000, 5_000_000, 20_100_000];
-/** Distances are rounded, so a group can count as within a circle that it is just outside. */
-const BOX_MARGIN_M = 1;
+/** Distances are rounded, so a group can seem to lie just outside its tile. */
+const MARGIN_M = 1;
 
 type GroupDistance = Pick<NearbyGroup, 'id' | 'distanceM'>;
 
@@ -21,12 +20,7 @@ export async function listNearbyGroups(
   from: LatLng,
   after = BEFORE_EVERY_GROUP,
 ): Promise<Page<NearbyGroup>> {
-  let nearest: GroupDistance[] = [];
-  for (const reachM of REACHES_M) {
-    nearest = await nearestWithin(sql, from, after.distanceM + reachM, after);
-    if (nearest.length > NEARBY_PAGE_SIZE) break;
-  }
-
+  const nearest = await findNearest(sql, from, after, NEARBY_PAGE_SIZE + 1);
   const page = toPage(nearest, (last) => `${last.distanceM}_${last.id}`, NEARBY_PAGE_SIZE);
   const ids = page.items.map(({ id }) => id);
   const groups = await getGroups(sql, userId, ids);
@@ -37,35 +31,37 @@ export async function listNearbyGroups(
   return { items, next: page.next };
 }
 
-/** Reads the index alone. A box's corners are left out, since a nearer group may lie outside it. */
-function nearestWithin(
+/** Visits the nearest tiles first, and stops at one that is too far to improve on what it has. */
+async function findNearest(
   sql: Sql,
   from: LatLng,
-  radiusM: number,
   after: GroupDistance,
+  count: number,
 ): Promise<GroupDistance[]> {
-  const boxes = boxesAround(from, radiusM + BOX_MARGIN_M);
-  const inBoxes = boxes.map(() => '(home_lat BETWEEN ? AND ? AND home_lng BETWEEN ? AND ?)');
-  // The haversine is written out, since MySQL's ST_Distance_Sphere fails at longitude -180.
-  return sql.all<GroupDistance>(
-    `SELECT id, ROUND(2 * ? * ASIN(LEAST(1, SQRT(
-       POW(SIN(RADIANS(home_lat - ?) / 2), 2) +
-       COS(RADIANS(home_lat)) * COS(RADIANS(?)) * POW(SIN(RADIANS(home_lng - ?) / 2), 2)
-     )))) AS distanceM
-     FROM mover_groups FORCE INDEX (by_place)
-     WHERE visibility = 'public' AND (${inBoxes.join(' OR ')})
-     HAVING distanceM <= ? AND (distanceM, id) > (?, ?)
-     ORDER BY distanceM, id LIMIT ?`,
-    [
-      EARTH_RADIUS_M,
-      from.lat,
-      from.lat,
-      from.lng,
-      ...boxes.flatMap(({ south, north, west, east }) => [south, north, west, east]),
-      radiusM,
-      after.distanceM,
-      after.id,
-      NEARBY_PAGE_SIZE + 1,
-    ],
-  );
+  let nearest: GroupDistance[] = [];
+  const waiting = [{ tile: GLOBE, leastM: 0 }];
+
+  for (let next = waiting.shift(); next; next = waiting.shift()) {
+    const distanceToBeatM = nearest[count - 1]?.distanceM ?? Infinity;
+    if (next.leastM > distanceToBeatM + MARGIN_M) break;
+
+    const homes = await homesUnlessCrowded(sql, next.tile);
+    if (homes) {
+      const unlisted = homes
+        .map((home) => ({ id: home.id, distanceM: Math.round(metresBetween(from, home)) }))
+        .filter((group) => nearestFirst(group, after) > 0);
+      nearest = [...nearest, ...unlisted].sort(nearestFirst).slice(0, count);
+    } else {
+      const parts = (await splitTile(sql, next.tile))
+        .filter(({ box }) => mostMetresTo(from, box) >= after.distanceM - MARGIN_M)
+        .map((tile) => ({ tile, leastM: leastMetresTo(from, tile.box) }));
+      waiting.push(...parts);
+      waiting.sort((a, b) => a.leastM - b.leastM);
+    }
+  }
+  return nearest;
+}
+
+function nearestFirst(a: GroupDistance, b: GroupDistance): number {
+  return a.distanceM - b.distanceM || a.id.localeCompare(b.id, 'en');
 }
