@@ -17,6 +17,7 @@ import { SignedIn } from '@/navigation/SignedIn';
 import { SignedOut } from '@/navigation/SignedOut';
 import type { Wayfellow } from '@/services/wayfellow';
 import { AccountProvider } from '@/stores/account.store';
+import { useLaunchLink } from '@/stores/invites.store';
 import { useThemeAtLaunch } from '@/stores/theme.store';
 import { useSignIn, WayfellowProvider } from '@/stores/wayfellow.store';
 
@@ -52,6 +53,7 @@ export function App({ wayfellow }: { wayfellow: Wayfellow }): ReactNode {
 }
 
 function Screens(): ReactNode {
+  useLaunchLink();
   const { account } = useSignIn();
   if (!account) return <SignedOut />;
 
