@@ -1,9 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
-import { Platform, View } from 'react-native';
-import { Row } from '@/components/Row';
-import { RowGroup } from '@/components/RowGroup';
+import { Platform, Pressable, View } from 'react-native';
+import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useToneColor } from '@/components/tone';
 import { useFormat } from '@/lib/useFormat';
@@ -13,8 +12,7 @@ import type { DateInputProps } from './views';
 function IosDateInput({ label, mode, value, onChange }: DateInputProps): ReactNode {
   const accent = useToneColor('accent');
   return (
-    <View className="min-h-14 flex-row flex-wrap items-center justify-between gap-2 rounded-3xl bg-surface px-4 py-2.5">
-      <Text>{label}</Text>
+    <View className="min-h-13 flex-row items-center">
       <DateTimePicker
         accessibilityLabel={label}
         display="compact"
@@ -40,6 +38,7 @@ function AndroidDateInput({ label, mode, value, onChange }: DateInputProps): Rea
     });
   }
 
+  /** The time dialog keeps the date of the value that it is opened with. */
   function pickTime(day: Date): void {
     DateTimePickerAndroid.open({
       mode: 'time',
@@ -50,9 +49,15 @@ function AndroidDateInput({ label, mode, value, onChange }: DateInputProps): Rea
 
   const shown = hasTime ? format.dayAndTime(value.getTime()) : format.day(value.getTime());
   return (
-    <RowGroup>
-      <Row icon={CalendarDays} title={label} detail={shown} onPress={pickDate} />
-    </RowGroup>
+    <Pressable
+      role="button"
+      aria-label={`${label}: ${shown}`}
+      onPress={pickDate}
+      className="min-h-13 flex-row items-center gap-3 rounded-2xl bg-default px-4 py-2 active:opacity-70"
+    >
+      <Text className="flex-1">{shown}</Text>
+      <Icon icon={CalendarDays} tone="muted" />
+    </Pressable>
   );
 }
 
