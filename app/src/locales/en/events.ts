@@ -16,6 +16,7 @@ export const events = {
   },
   entrantCount_one: '{{amount}} entrant',
   entrantCount_other: '{{amount}} entrants',
+  noResult: 'No result',
   unnamed: 'Unnamed mover',
   tag: {
     registered: 'Registered',
@@ -28,7 +29,7 @@ export const events = {
     upcoming: 'Upcoming',
     create: 'Create',
     manage: 'Manage',
-    seeFinished: 'Finished',
+    seeFinished: 'See finished',
     finished: 'Finished events',
     organised: 'Events you organise',
     none: {
@@ -204,7 +205,6 @@ export const events = {
     title: 'Entrants',
     search: 'Find by name',
     none: 'Nobody has registered yet',
-    noResult: 'No result',
     noMatch: 'No entrant has that name',
     registered: 'Registered: {{day}}',
     disqualified: 'Disqualified: {{reason}}',
@@ -223,7 +223,7 @@ export const events = {
     done: '{{name}} is reinstated',
   },
   record: {
-    aim: 'Count down this live {{kind}}',
+    aim: 'Live event · {{kind}}',
     notLive: 'This won’t count for {{name}}, which isn’t live.',
     wrongActivity: 'This won’t count for {{name}}, which is a {{kind}}.',
     toGo: '{{distance}} to go',

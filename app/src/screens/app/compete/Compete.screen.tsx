@@ -20,7 +20,7 @@ export function CompeteScreen(): ReactNode {
   const section = useRoute<CompeteTab['route']>().params?.section ?? 'challenges';
   return (
     <FixedPage>
-      <View className="gap-3 px-4 pt-4">
+      <View className="gap-3 px-4 pt-4 pb-1">
         <Text variant="title" role="heading" className="px-1">
           {t('common:tabs.compete')}
         </Text>

@@ -39,7 +39,7 @@ export function EntrantRow({
   function standing(): string {
     if (!hasResults) return t('entrants.registered', { day: format.day(Date.parse(registeredAt)) });
     if (reason !== null) return t('entrants.disqualified', { reason });
-    return resultSeconds === null ? t('entrants.noResult') : format.clock(resultSeconds).text;
+    return resultSeconds === null ? t('noResult') : format.clock(resultSeconds).text;
   }
 
   async function askAndReinstate(): Promise<void> {

@@ -32,16 +32,17 @@ export function EventTags({ event, state }: { event: EventView; state: EventStat
       {state === 'open' && !registrationOpen && (
         <Tag icon={Lock} label={t('tag.registrationClosed')} />
       )}
-      {state !== 'cancelled' && registration && <MyTag registration={registration} />}
+      {state !== 'cancelled' && registration && <MyTag registration={registration} state={state} />}
     </View>
   );
 }
 
-function MyTag({
-  registration,
-}: {
+interface MyTagProps {
   registration: NonNullable<EventView['registration']>;
-}): ReactNode {
+  state: EventState;
+}
+
+function MyTag({ registration, state }: MyTagProps): ReactNode {
   const { t } = useTranslation('events');
   const format = useFormat();
   const { rank, resultSeconds, disqualifiedReason } = registration;
@@ -50,6 +51,7 @@ function MyTag({
     return <Tag tone="danger" icon={Ban} label={t('tag.disqualified')} />;
   }
   if (rank === null || resultSeconds === null) {
+    if (state === 'finished') return <Tag label={t('noResult')} />;
     return <Tag tone="accent" icon={Check} label={t('tag.registered')} />;
   }
   const result = { rank: format.count(rank), time: format.clock(resultSeconds).text };

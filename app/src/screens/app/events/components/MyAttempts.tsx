@@ -22,22 +22,27 @@ export function MyAttempts({ event }: { event: EventDetail }): ReactNode {
   const { attempts, registration } = event;
   if (attempts.length === 0) return null;
 
-  function verdictOn({ missReason, resultSeconds, distanceM }: JudgedAttempt): string {
-    if (missReason) return t('attempts.missed', { reason: text.miss(missReason, distanceM) });
-    const isBest = resultSeconds === registration?.resultSeconds;
-    const time = format.clock(resultSeconds ?? 0).text;
-    return t(isBest ? 'attempts.counts' : 'attempts.slower', { time });
+  function isBest({ resultSeconds }: JudgedAttempt): boolean {
+    return resultSeconds !== null && resultSeconds === registration?.resultSeconds;
   }
 
+  function verdictOn(attempt: JudgedAttempt): string {
+    const { missReason, resultSeconds, distanceM } = attempt;
+    if (missReason) return t('attempts.missed', { reason: text.miss(missReason, distanceM) });
+    const time = format.clock(resultSeconds ?? 0).text;
+    return t(isBest(attempt) ? 'attempts.counts' : 'attempts.slower', { time });
+  }
+
+  const shown = attempts.filter((attempt, index) => index < limit || isBest(attempt));
   const showAll = { label: t('attempts.showAll'), onPress: () => setLimit(Infinity) };
   return (
     <>
       <SectionTitle
         title={t('attempts.title')}
-        action={attempts.length > limit ? showAll : undefined}
+        action={attempts.length > shown.length ? showAll : undefined}
       />
       <RowGroup>
-        {attempts.slice(0, limit).map((attempt) => (
+        {shown.map((attempt) => (
           <Row
             key={attempt.sessionId}
             leading={
