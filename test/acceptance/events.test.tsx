@@ -70,8 +70,8 @@ async function pressAndConfirm(name, outcome) {
 
 /** Ana sets out on a live 2 km run. */
 async function startEventRun() {
-  const { ana } = await liveEvent(server, { name: `Dash ${server.clock.now()}` });
-  const [{ name }] = (await ana.get('/events?list=entered')).body.items;
+  const name = `Dash ${server.clock.now()}`;
+  const { ana } = await liveEvent(server, { name });
   await launchApp({ user: ana });
   await press('Compete');
   await press('Events');
@@ -84,11 +84,11 @@ async function startEventRun() {
 describe('organising', () => {
   test("another user's finish appears on the open board of an event made in the app", async () => {
     const { id } = await createdDraftOf(await beginNewEvent());
-    await pressAndConfirm('Open registration', 'Registration is open');
+    await pressAndConfirm('Open registration', 'Register');
     const ben = await server.signUp('Ben');
     await ben.put(`/events/${id}/registration`);
     await press('Manage event');
-    await pressAndConfirm('Start now', 'The event is live');
+    await pressAndConfirm('Start now', 'End now');
     await press('Back');
     await screen.findByText('0 finishers');
 
