@@ -58,15 +58,13 @@ describe('racing', () => {
     expect((await event.seenBy(ana)).registration.rank).toBe(1);
   });
 
-  test('a locked phone vibrates once at the line', async () => {
+  test('a locked phone announces the line once', async () => {
     const { phone } = (await racing()).mover;
     phone.set({ isLocked: true });
-    phone.travel({ distanceM: 1900, seconds: 570 });
-    phone.set({ vibrations: 0 });
 
-    phone.travel({ distanceM: 300, seconds: 90 });
+    phone.travel({ distanceM: 2200, seconds: 660 });
 
-    expect(phone.state.vibrations).toBe(1);
+    expect(phone.state.spoken.filter((cue) => cue.includes('Harbour Dash'))).toHaveLength(1);
   });
 
   test('once the window has ended, there is no point in going on', async () => {

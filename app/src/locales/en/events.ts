@@ -228,6 +228,7 @@ export const events = {
     wrongActivity: 'This won’t count for {{name}}, which is a {{kind}}.',
     toGo: '{{distance}} to go',
     reached: 'Done in {{time}}',
+    line: 'You’ve covered the distance for {{name}}.',
     wontCount: 'Won’t count',
     shortTitle: '{{distance}} still to go',
     shortMessage: 'If you finish now, this session won’t count for {{name}}.',

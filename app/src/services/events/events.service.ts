@@ -5,13 +5,11 @@ import type { Unsubscribe } from '@/device/device';
 import type { AccountBase } from '../account-base';
 import type { ApiClient } from '../api/api-client';
 import { refetchAfresh } from '../api/refetch-afresh';
-import type { Recorder } from '../recorder/recorder.service';
 import type { LiveSocket } from '../socket/socket.service';
 import { createEnteredEvents } from './entered-events';
 import type { EnteredEvents } from './entered-events';
 import { createEventWatch } from './event-watch';
 import { eventKeys } from './query-keys';
-import { vibrateAtTheLine } from './race';
 
 export type EventFields = InferRequestType<ApiClient['events']['$post']>['json'];
 
@@ -35,7 +33,7 @@ export interface Events {
   downloadResults(id: string): Promise<void>;
 }
 
-export function createEvents(base: AccountBase, socket: LiveSocket, recorder: Recorder): Events {
+export function createEvents(base: AccountBase, socket: LiveSocket): Events {
   const { api, device, outbox, queryClient } = base;
   const eventApi = api.events[':id'];
   const { disqualification } = eventApi.entrants[':userId'];
@@ -58,7 +56,6 @@ export function createEvents(base: AccountBase, socket: LiveSocket, recorder: Re
   outbox.onSent(({ kind }) => {
     if (kind === 'session') refetchAll();
   });
-  vibrateAtTheLine(recorder, entered, device.voice);
 
   return {
     entered,

@@ -1,7 +1,8 @@
 import { instantAtDistance, judgeAttempt, summariseSession } from '@wayfellow/core';
 import type { EventVerdict, Measurement } from '@wayfellow/core';
 import type { EventView } from '@wayfellow/server/schemas/event.schema';
-import type { Voice } from '@/device/device';
+import { i18n } from '@/locales/i18n';
+import type { Cues } from '../cues.service';
 import type { Recorder } from '../recorder/recorder.service';
 import type { RecordingProgress } from '../recorder/recording';
 import type { EnteredEvents } from './entered-events';
@@ -36,14 +37,14 @@ export function judgeRecording(
 }
 
 /** A virtual race has no finish line to see, and the phone may be in a pocket. */
-export function vibrateAtTheLine(recorder: Recorder, entered: EnteredEvents, voice: Voice): void {
+export function cueTheLine(recorder: Recorder, entered: EnteredEvents, cues: Cues): void {
   let wasShort = false;
   recorder.onProgress(({ eventId, distanceM }) => {
     const event = entered.find(eventId);
     if (!event) return;
 
     const isShort = metresToGo(event, distanceM) > 0;
-    if (wasShort && !isShort) voice.vibrate();
+    if (wasShort && !isShort) cues.give(i18n.t('events:record.line', { name: event.name }));
     wasShort = isShort;
   });
 }
