@@ -11,6 +11,7 @@ import { createCues } from './cues.service';
 import type { Cues } from './cues.service';
 import { createEvents } from './events/events.service';
 import type { Events } from './events/events.service';
+import { cueTheLine } from './events/race';
 import { createGroups } from './groups/groups.service';
 import type { Groups } from './groups/groups.service';
 import { createInvites } from './groups/invites.service';
@@ -65,6 +66,8 @@ export function openAccount(device: Device, id: string, user?: User): Account {
   const routeTimes = createRouteTimes(base, routes, sessions);
   const recorder = createRecorder(base, profile, sessions);
   const cues = createCues(base);
+  const events = createEvents(base, socket);
+  cueTheLine(recorder, events.entered, cues);
 
   return {
     ...base,
@@ -82,7 +85,7 @@ export function openAccount(device: Device, id: string, user?: User): Account {
     recorder,
     cues,
     coach: createCoach(base, { recorder, profile, cues }),
-    events: createEvents(base, socket, recorder),
+    events,
     habits: createHabits(base, profile),
   };
 }

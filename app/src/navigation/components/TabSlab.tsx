@@ -21,7 +21,7 @@ export function TabSlab({ state, navigation, insets }: BottomTabBarProps): React
       tab={tab}
       unread={tab.name === 'Groups' ? unreadTotal : 0}
       isSelected={index === state.index}
-      onPress={() => navigation.navigate(tab.name)}
+      onPress={() => navigation.navigate(tab.name, undefined, { merge: true })}
     />
   ));
   const middle = Math.ceil(buttons.length / 2);

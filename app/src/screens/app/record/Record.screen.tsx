@@ -38,7 +38,7 @@ export function RecordScreen({ navigation }: ScreenProps<'Record'>): ReactNode {
       lines={lines}
       guide={guide}
       tail={isAtStart ? [[lastFix]] : tail}
-      className="min-h-32 flex-1"
+      className="min-h-20 flex-1"
     />
   );
   // On a short phone a workout's step takes the map's place, and the map is a scroll away.
