@@ -18,7 +18,7 @@ interface GuidesQuery {
   refetch(): void;
 }
 
-/** The guides on the phone, which are fetched afresh while they show. */
+/** The guides on the phone, which are fetched afresh as the screen opens. */
 export function useGuides(): GuidesQuery {
   const { guides } = useAccount().coach;
   const data = useLocalQuery(GUIDE_TOPICS, guides.all) ?? undefined;

@@ -31,7 +31,7 @@ export function LiveStep({ recording }: { recording: Recording }): ReactNode {
     <View className="gap-1 rounded-3xl border-2 border-accent/40 bg-surface px-3 py-2">
       <View className="flex-row items-center gap-3">
         <StepClock position={position} size={isTall ? 88 : 72} />
-        <Text variant={isTall ? 'section' : 'strong'} className="flex-1 leading-tight">
+        <Text variant={isTall ? 'cardTitle' : 'strong'} className="flex-1 leading-tight">
           {step.label}
         </Text>
         <IconButton
