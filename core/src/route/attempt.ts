@@ -3,8 +3,6 @@ import { firstIndexReaching } from '../session/progress';
 /** The clock runs from this far after the start to this far before the finish. */
 export const GATE_M = 25;
 
-/** A run on a route covers this much of it. The rest is room for a closed path or a poor signal. */
-const LEAST_SHARE_COVERED = 0.9;
 /** Gaining this much more route than ground in one step is more than cutting a corner. */
 const LEAP_M = 50;
 const PASSING_EVERY_M = 20;
@@ -27,7 +25,7 @@ export interface Step {
   /** In a straight line. */
   groundM: number;
   seconds: number;
-  /** They paused or left the route in between. */
+  /** They paused or left the route in between, or the receiver jumped. */
   wasAway: boolean;
 }
 
@@ -58,10 +56,14 @@ export function extendAttempt(before: Attempt | null, alongM: number, step: Step
 }
 
 /** The run that an attempt has become, if it is complete. What wasn't timed goes at its mean pace. */
-export function completedRun(attempt: Attempt, lengthM: number): RouteRun | null {
+export function completedRun(
+  attempt: Attempt,
+  lengthM: number,
+  leastShare: number,
+): RouteRun | null {
   const uncoveredM = Math.max(0, attempt.fromM - GATE_M) + attempt.missedM;
   const isComplete =
-    attempt.alongM >= lengthM - GATE_M && lengthM - uncoveredM >= lengthM * LEAST_SHARE_COVERED;
+    attempt.alongM >= lengthM - GATE_M && lengthM - uncoveredM >= lengthM * leastShare;
   if (!isComplete || timedM(attempt) <= 0) return null;
 
   const secondsPerM = attempt.seconds / timedM(attempt);

@@ -153,6 +153,20 @@ describe('leaving the plan', () => {
     expect(standingOn(STRAIGHT, today)).toMatchObject({ secondsBehind: 0, leftM: about(500) });
   });
 
+  test('a receiver that jumps along the route gains no time', () => {
+    const today = run([EAST]).unseen({ east: 800 }).go({ east: 100, seconds: 30 });
+
+    expect(standingOn(STRAIGHT, today)?.secondsBehind).toBe(0);
+  });
+
+  test('the session that a route was saved from counts despite a lift, at its own pace', () => {
+    const { segments } = run([EAST])
+      .pause({ east: 800, seconds: 60 })
+      .go({ east: 600, seconds: 180 });
+
+    expect(runOnRoute(lineOf(STRAIGHT), segments, { isSource: true })?.seconds).toBe(480);
+  });
+
   test('joining midway is compared with the same part of the best run', () => {
     const today = run([EAST], { outing: new Outing().pause({ east: 600 }), secondsPerLeg: 65 });
     today.segments.shift();

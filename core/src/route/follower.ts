@@ -1,5 +1,6 @@
+import { ACTIVITY_RULES } from '../activity';
 import type { Fix, LatLng, Segment } from '../track/fix';
-import { metresBetween, secondsBetween } from '../track/geo';
+import { metresBetween, secondsBetween, speedBetween } from '../track/geo';
 import { completedRun, extendAttempt, GATE_M, secondsBehind } from './attempt';
 import type { Attempt, RouteRun, Step } from './attempt';
 import { Course } from './course';
@@ -9,6 +10,11 @@ const OFF_ROUTE_M = 50;
 const OFF_ROUTE_SECONDS = 15;
 /** Nearer than the limit, so that skirting it is one alert and not many. */
 const BACK_ON_ROUTE_M = 40;
+
+/** A run on a route covers this much of it. The rest is room for a closed path or a poor signal. */
+const LEAST_SHARE_COVERED = 0.9;
+/** Anything faster is the receiver jumping. */
+const FASTEST_MPS = ACTIVITY_RULES.ride.maxSpeedMps;
 
 /** A shorter step says more about jitter than about which way someone is going. */
 const SHORTEST_STEP_M = 10;
@@ -52,7 +58,10 @@ export class RouteFollower {
   private strayedAtSeconds: number | undefined;
   private isOffRoute = false;
 
-  constructor(line: readonly LatLng[]) {
+  constructor(
+    line: readonly LatLng[],
+    private readonly leastShare = LEAST_SHARE_COVERED,
+  ) {
     this.course = new Course(line);
   }
 
@@ -61,6 +70,7 @@ export class RouteFollower {
     if (this.run) return;
     if (this.last?.segment === segment) this.seconds += secondsBetween(this.last.fix, fix);
     else this.wasAway = true;
+    if (this.last && speedBetween(this.last.fix, fix) > FASTEST_MPS) this.wasAway = true;
     this.last = { fix, segment };
 
     const places = this.course.placesNear(fix, OFF_ROUTE_M);
@@ -108,13 +118,20 @@ export class RouteFollower {
     if (!anchor || wasAway || groundM >= SHORTEST_STEP_M) this.anchor = { fix, seconds, guesses };
     this.wasAway = false;
     this.attempt = guesses[0]?.attempt;
-    if (this.attempt) this.run = completedRun(this.attempt, this.course.lengthM);
+    if (this.attempt) this.run = completedRun(this.attempt, this.course.lengthM, this.leastShare);
   }
 }
 
-/** A session's run on a route, or null if it didn't complete the route. */
-export function runOnRoute(line: readonly LatLng[], segments: readonly Segment[]): RouteRun | null {
-  const follower = new RouteFollower(line);
+/**
+ * A session's run on a route, or null if it didn't complete the route. The session that the route
+ * was saved from counts however much of it was crossed in a pause.
+ */
+export function runOnRoute(
+  line: readonly LatLng[],
+  segments: readonly Segment[],
+  { isSource = false } = {},
+): RouteRun | null {
+  const follower = new RouteFollower(line, isSource ? 0 : LEAST_SHARE_COVERED);
   for (const [index, segment] of segments.entries()) {
     for (const fix of segment) follower.add(fix, index);
   }

@@ -31,8 +31,11 @@ export function createRouteTimes(
     async update(routeId) {
       const polyline = routes.polyline(routeId);
       if (polyline === null) return;
+      const line = decodeLine(polyline);
+      const sourceId = routes.find(routeId)?.sourceSessionId;
       for (const sessionId of selectUntimedSessionIds(database, routeId)) {
-        const run = runOnRoute(decodeLine(polyline), await sessions.track(sessionId));
+        const track = await sessions.track(sessionId);
+        const run = runOnRoute(line, track, { isSource: sessionId === sourceId });
         database.write(ROUTE_RUNS, () => putRouteRun(database, routeId, sessionId, run));
       }
     },

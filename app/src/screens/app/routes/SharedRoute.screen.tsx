@@ -68,19 +68,19 @@ function SharedRoutePage({ shared }: { shared: SharedRoute }): ReactNode {
       <RouteHeadline name={name} distanceM={distanceM} />
       {copy && <Tag tone="success" icon={Check} label={t('shared.saved')} />}
       <MapCard lines={lines} className="min-h-48 flex-1" />
-      {!whole && (
-        <Notice
-          icon={EyeOff}
-          title={t('shared.hidden.title')}
-          message={t(pieces.length > 1 ? 'shared.hidden.joined' : 'shared.hidden.message')}
-        />
-      )}
       {!copy && (
         <Button
           variant="secondary"
           icon={BookmarkPlus}
           label={t('shared.saveCopy')}
           onPress={() => attempt(saveCopy)}
+        />
+      )}
+      {!whole && (
+        <Notice
+          icon={EyeOff}
+          title={t('shared.hidden.title')}
+          message={t(pieces.length > 1 ? 'shared.hidden.joined' : 'shared.hidden.message')}
         />
       )}
     </ScrollPage>

@@ -27,7 +27,7 @@ export function RouteStatus(): ReactNode {
   return (
     <View
       className={clsx(
-        'min-h-10 flex-row flex-wrap items-center gap-x-2 rounded-3xl px-3 py-1.5',
+        'flex-row flex-wrap items-center gap-x-2 rounded-3xl px-3 py-2',
         isOffRoute ? 'bg-danger' : 'bg-surface',
       )}
     >
