@@ -1,16 +1,25 @@
-import { ACTIVITY_TYPES, type ActivityType, addLocalDays, weekOf } from '@wayfellow/core';
+import { type ActivityType, addLocalDays, weekOf } from '@wayfellow/core';
 import type { Backend } from '../backend';
-import type { Sql, Transaction } from '../lib/database';
+import type { Sql } from '../lib/database';
 import { PAGE_SIZE, toPage } from '../lib/page';
 import { dateInZone } from '../lib/zone';
 import type { Leaderboard, LeaderboardQuery, LeaderboardRow } from '../schemas/group.schema';
-import type { Session } from '../schemas/session.schema';
 import type { User } from '../schemas/user.schema';
-import { groupIdsOf, notMember, requireMember, requireVerified } from './membership.service';
+import { requireMember, requireVerified } from './membership.service';
 
+type Board = [groupId: string, week: string, type: ActivityType | 'all'];
 type Total = Omit<LeaderboardRow, 'rank'>;
 
-/** Summed from the week's sessions at each call, so there is no stored total to go stale. */
+interface Tally {
+  movers: number;
+  totalDistanceM: number;
+  /** How many have gone farther than a given distance. */
+  ahead: number;
+}
+
+const EMPTY_TALLY: Tally = { movers: 0, totalDistanceM: 0, ahead: 0 };
+
+/** Those who have moved, farthest first, and then the other members. */
 export async function getLeaderboard(
   { db, clock }: Backend,
   user: User,
@@ -22,57 +31,81 @@ export async function getLeaderboard(
 
   const thisWeek = weekOf(dateInZone(clock.now(), user.timeZone));
   const week = query.week === 'this' ? thisWeek : addLocalDays(thisWeek, -7);
-  const totals = await weekTotals(db, groupId, week, query.type);
-  const mine = totals.find(({ userId }) => userId === user.id);
-  if (!mine) throw notMember();
-
-  const withRank = (total: Total): LeaderboardRow => ({
-    ...total,
-    rank: totals.findIndex(({ distanceM }) => distanceM === total.distanceM) + 1,
-  });
+  const board: Board = [groupId, week, query.type ?? 'all'];
   const skip = query.cursor ?? 0;
-  const { items, next } = toPage(totals.slice(skip), () => String(skip + PAGE_SIZE));
+
+  const distanceM = await distanceOf(db, board, user.id);
+  const [totals, { movers, totalDistanceM, ahead }] = await Promise.all([
+    moversOn(db, board, skip),
+    tallyOf(db, board, distanceM),
+  ]);
+  if (totals.length <= PAGE_SIZE) {
+    totals.push(...(await membersAtRest(db, board, Math.max(0, skip - movers))));
+  }
+
   return {
-    items: items.map(withRank),
-    next,
+    ...toPage(await withRanks(db, board, totals, skip), () => String(skip + PAGE_SIZE)),
     week,
-    totalDistanceM: totals.reduce((sum, { distanceM }) => sum + distanceM, 0),
-    me: withRank(mine),
+    totalDistanceM,
+    me: { userId: user.id, displayName: user.displayName, distanceM, rank: ahead + 1 },
   };
 }
 
-/** For a session that was uploaded or deleted. */
-export async function announceToBoards(
-  tx: Transaction,
-  backend: Backend,
-  user: User,
-  session: Session,
-): Promise<void> {
-  if (session.unrankedReason) return;
-  for (const groupId of await groupIdsOf(tx, user.id)) announceBoardChange(tx, backend, groupId);
-}
-
-export function announceBoardChange(tx: Transaction, { realtime }: Backend, groupId: string): void {
-  tx.afterCommit(() => {
-    realtime.publishMerged(`group:${groupId}`, { type: 'leaderboard.updated', data: { groupId } });
+/** Equal distances share the rank of the first of them, which may be on an earlier page. */
+async function withRanks(
+  sql: Sql,
+  board: Board,
+  totals: Total[],
+  skip: number,
+): Promise<LeaderboardRow[]> {
+  const [top] = totals;
+  const aheadOfTop = top && skip > 0 ? (await tallyOf(sql, board, top.distanceM)).ahead : 0;
+  return totals.map((total) => {
+    const aheadOnPage = totals.findIndex(({ distanceM }) => distanceM === total.distanceM);
+    return { ...total, rank: (aheadOnPage === 0 ? aheadOfTop : skip + aheadOnPage) + 1 };
   });
 }
 
-/** Every verified member, farthest first. In whole metres, so that equal distances tie. */
-function weekTotals(
-  sql: Sql,
-  groupId: string,
-  week: string,
-  type: ActivityType | undefined,
-): Promise<Total[]> {
+async function distanceOf(sql: Sql, board: Board, userId: string): Promise<number> {
+  const total = await sql.first<{ distanceM: number }>(
+    `SELECT distance_m AS distanceM FROM board_totals
+     WHERE group_id = ? AND week = ? AND type = ? AND user_id = ?`,
+    [...board, userId],
+  );
+  return total?.distanceM ?? 0;
+}
+
+async function tallyOf(sql: Sql, board: Board, distanceM: number): Promise<Tally> {
+  const tally = await sql.first<Tally>(
+    `SELECT COUNT(*) AS movers, SUM(distance_m) AS totalDistanceM, SUM(distance_m > ?) AS ahead
+     FROM board_totals FORCE INDEX (by_rank) WHERE group_id = ? AND week = ? AND type = ?
+       AND user_id NOT IN (SELECT id FROM users FORCE INDEX (by_verified) WHERE verified = FALSE)
+     HAVING movers > 0`,
+    [distanceM, ...board],
+  );
+  return tally ?? EMPTY_TALLY;
+}
+
+function moversOn(sql: Sql, board: Board, skip: number): Promise<Total[]> {
   return sql.all<Total>(
-    `SELECT users.id AS userId, users.display_name AS displayName, (
-       SELECT ROUND(COALESCE(SUM(distance_m), 0)) FROM sessions FORCE INDEX (by_week)
-       WHERE sessions.user_id = users.id AND week = ? AND type IN (?) AND unranked_reason IS NULL
-     ) AS distanceM
-     FROM memberships JOIN users ON users.id = memberships.user_id
-     WHERE memberships.group_id = ? AND users.verified
-     ORDER BY distanceM DESC, displayName, userId`,
-    [week, type ?? [...ACTIVITY_TYPES], groupId],
+    `SELECT user_id AS userId, display_name AS displayName, distance_m AS distanceM
+     FROM board_totals FORCE INDEX (by_rank) STRAIGHT_JOIN users ON users.id = user_id
+     WHERE group_id = ? AND week = ? AND type = ? AND verified
+     ORDER BY distance_m DESC, user_id DESC LIMIT ? OFFSET ?`,
+    [...board, PAGE_SIZE + 1, skip],
+  );
+}
+
+/** In the member list's order. */
+function membersAtRest(sql: Sql, board: Board, skip: number): Promise<Total[]> {
+  return sql.all<Total>(
+    `SELECT user_id AS userId, display_name AS displayName, 0 AS distanceM
+     FROM memberships seat FORCE INDEX (by_standing) STRAIGHT_JOIN users ON users.id = user_id
+     WHERE group_id = ? AND verified AND NOT EXISTS (
+       SELECT 1 FROM board_totals
+       WHERE group_id = seat.group_id AND user_id = seat.user_id AND week = ? AND type = ?
+     )
+     ORDER BY role, joined_at, user_id LIMIT ? OFFSET ?`,
+    [...board, PAGE_SIZE + 1, skip],
   );
 }

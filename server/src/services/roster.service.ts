@@ -4,8 +4,8 @@ import type { GroupRole } from '@wayfellow/core';
 import type { Backend } from '../backend';
 import type { Transaction } from '../lib/database';
 import type { User } from '../schemas/user.schema';
+import { announceBoardChange, storeBoardTotals } from './board-total.service';
 import { enterGroupChallenges } from './challenge-progress.service';
-import { announceBoardChange } from './leaderboard.service';
 
 export async function seatMember(
   tx: Transaction,
@@ -17,6 +17,7 @@ export async function seatMember(
   await tx.run('INSERT INTO memberships (group_id, user_id, role, joined_at) VALUES (?)', [
     [groupId, user.id, role, new Date(backend.clock.now())],
   ]);
+  await storeBoardTotals(tx, user.id, [groupId], backend.clock.now());
   await enterGroupChallenges(tx, backend, user.id, groupId);
   if (user.verified) tx.afterCommit(() => backend.realtime.follow(user.id, `group:${groupId}`));
   announceRosterChange(tx, backend, user.id, groupId);

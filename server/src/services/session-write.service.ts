@@ -10,9 +10,9 @@ import type { Transaction } from '../lib/database';
 import { idTaken } from '../lib/refusal';
 import type { Session, SessionUpload } from '../schemas/session.schema';
 import { awardSessionBadges } from './badge-award.service';
+import { recountBoards } from './board-total.service';
 import { recountChallenges } from './challenge-progress.service';
 import { dropSessionFromEvents, enterSessionInEvents } from './event-result.service';
-import { announceToBoards } from './leaderboard.service';
 import { nextRevision, refuseIfDeleted, rememberDeletion } from './revision.service';
 import { ownRouteId } from './route.service';
 import { measureUpload } from './session-check.service';
@@ -50,7 +50,7 @@ export async function uploadSession(
     await awardSessionBadges(tx, backend, user, session);
     await recountChallenges(tx, backend, user, session);
     await enterSessionInEvents(tx, backend, userId, session, measurement);
-    await announceToBoards(tx, backend, user, session);
+    if (!session.unrankedReason) await recountBoards(tx, backend, userId);
     return session;
   });
 }
@@ -91,7 +91,7 @@ export function deleteSession(backend: Backend, userId: string, id: string): Pro
     await tx.run('DELETE FROM sessions WHERE id = ?', [id]);
     await recountChallenges(tx, backend, user, session);
     await dropSessionFromEvents(tx, backend, userId, session);
-    await announceToBoards(tx, backend, user, session);
+    if (!session.unrankedReason) await recountBoards(tx, backend, userId);
   });
 }
 
