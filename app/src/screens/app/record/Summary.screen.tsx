@@ -111,8 +111,8 @@ function Summary({ recording }: { recording: Recording }): ReactNode {
       {canSave && <EventVerdicts recording={recording} />}
       {canSave && <BeatenRecords type={type} figures={figures} />}
       <MapCard lines={lines} className="min-h-40 flex-1" />
-      {canSave && <SessionRoutes session={recording} suggestedName={untitledName} lines={lines} />}
       <SessionOverview type={type} figures={figures} />
+      {canSave && <SessionRoutes session={recording} suggestedName={untitledName} lines={lines} />}
     </FormPage>
   );
 }
