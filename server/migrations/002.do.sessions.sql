@@ -4,6 +4,8 @@ CREATE TABLE routes (
   name VARCHAR(40) NOT NULL,
   polyline MEDIUMTEXT CHARACTER SET ascii NOT NULL,
   distance_m DOUBLE NOT NULL,
+  -- No foreign key: a route saved on the summary arrives before its session, which may never come.
+  source_session_id CHAR(36) CHARACTER SET ascii,
   revision BIGINT NOT NULL,
   created_at DATETIME(3) NOT NULL,
   INDEX by_revision (owner_id, revision),
@@ -35,6 +37,9 @@ CREATE TABLE sessions (
   INDEX by_week (user_id, week, type, unranked_reason, distance_m),
   INDEX by_date (user_id, local_date),
   INDEX by_revision (user_id, revision),
+  -- A locked badge's progress is the last entry of one of these two.
+  INDEX by_distance (user_id, unranked_reason, type, distance_m),
+  INDEX by_climb (user_id, unranked_reason, elev_gain_m),
   FOREIGN KEY (user_id) REFERENCES users (id) ON DELETE CASCADE,
   FOREIGN KEY (route_id) REFERENCES routes (id) ON DELETE SET NULL
 ) CHARACTER SET utf8mb4 COLLATE utf8mb4_unicode_520_ci;

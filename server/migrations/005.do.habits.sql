@@ -18,8 +18,3 @@ CREATE TABLE user_badges (
   PRIMARY KEY (user_id, code),
   FOREIGN KEY (user_id) REFERENCES users (id) ON DELETE CASCADE
 ) CHARACTER SET ascii;
-
--- A locked badge's progress is the last entry of one of these.
-ALTER TABLE sessions
-  ADD INDEX by_distance (user_id, unranked_reason, type, distance_m),
-  ADD INDEX by_climb (user_id, unranked_reason, elev_gain_m);

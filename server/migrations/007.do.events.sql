@@ -9,6 +9,7 @@ CREATE TABLE events (
   live_start DATETIME(3) NOT NULL,
   live_end DATETIME(3) NOT NULL,
   published BOOLEAN NOT NULL DEFAULT FALSE,
+  cancelled BOOLEAN NOT NULL DEFAULT FALSE,
   -- The organiser's switch. Registration closes at live_start whatever it says.
   registration_open BOOLEAN NOT NULL DEFAULT FALSE,
   -- Whether entrants have been told that the event is live.
