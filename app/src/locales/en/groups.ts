@@ -1,8 +1,8 @@
 export const groups = {
   title: 'Groups',
   group: 'Group',
-  memberCount_one: '{{count, number}} member',
-  memberCount_other: '{{count, number}} members',
+  memberCount_one: '{{count, number}}\u00a0member',
+  memberCount_other: '{{count, number}}\u00a0members',
   since: 'Since {{month}}',
   admin: 'Admin',
   joined: 'Joined',
@@ -58,6 +58,7 @@ export const groups = {
   home: {
     label: 'Home point',
     hint: 'Tap the map where you usually meet. It is saved only to about a kilometre.',
+    missing: 'The group needs a home point.',
     noMap: 'Start from your location, or type the coordinates.',
     locate: 'Use my location',
     notLocated: 'Your location isn’t available. You can type the coordinates instead.',
@@ -87,10 +88,10 @@ export const groups = {
     label: 'Parts of the group',
     chat: 'Chat',
     leaderboard: 'Leaderboard',
-    leaderboardInShort: 'Board',
     challenges: 'Challenges',
     members: 'Members',
   },
+  shortTabs: { chat: 'Chat', leaderboard: 'Board', challenges: 'Challenges', members: 'People' },
   board: {
     week: { label: 'Week', this: 'This week', last: 'Last week' },
     type: { label: 'Activity', all: 'All activity', run: 'Runs', walk: 'Walks', ride: 'Rides' },

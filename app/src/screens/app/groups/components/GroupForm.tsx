@@ -44,6 +44,8 @@ export function GroupForm({ saved, submitLabel, onSubmit }: GroupFormProps): Rea
   const visibility = useController({ control, name: 'visibility' }).field;
   const home = useController({ control, name: 'home' });
   const { submit, isSubmitting, failure } = useSubmit(form, onSubmit);
+  // The map can't take focus as a text field does, so its own error may be out of sight.
+  const problem = home.fieldState.invalid ? t('home.missing') : failure;
 
   useEffect(() => {
     if (here && !form.getValues('home')) form.resetField('home', { defaultValue: here });
@@ -57,7 +59,7 @@ export function GroupForm({ saved, submitLabel, onSubmit }: GroupFormProps): Rea
     <FormPage
       footer={
         <>
-          {failure !== undefined && <Notice tone="danger" message={failure} />}
+          {problem !== undefined && <Notice tone="danger" message={problem} />}
           <Button label={submitLabel} size="lg" isBusy={isSubmitting} onPress={submit} />
         </>
       }

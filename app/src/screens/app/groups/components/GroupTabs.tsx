@@ -1,7 +1,7 @@
 import type { Group } from '@wayfellow/server/schemas/group.schema';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Segments } from '@/components/Segments';
 import { FixedPage } from '@/layouts/FixedPage';
 import { GroupChallengesTab } from '../../challenges/components/GroupChallengesTab';
@@ -11,6 +11,7 @@ import { LeaderboardTab } from './LeaderboardTab';
 import { MembersTab } from './MembersTab';
 
 const TABS = ['chat', 'leaderboard', 'challenges', 'members'] as const;
+const MIN_WIDTH_FOR_FULL_NAMES = 390;
 
 export type GroupTab = (typeof TABS)[number];
 
@@ -23,13 +24,14 @@ interface GroupTabsProps {
 /** A group as its members see it. */
 export function GroupTabs({ group, tab, onTabChange }: GroupTabsProps): ReactNode {
   const { t } = useTranslation('groups');
+  const names = useWindowDimensions().width < MIN_WIDTH_FOR_FULL_NAMES ? 'shortTabs' : 'tabs';
   return (
     <FixedPage>
       <GroupMenu group={group} onChooseAdmin={() => onTabChange('members')} />
       <View className="px-4 pt-3">
         <Segments
           label={t('tabs.label')}
-          options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
+          options={TABS.map((value) => ({ value, label: t(`${names}.${value}`) }))}
           value={tab}
           onChange={onTabChange}
         />

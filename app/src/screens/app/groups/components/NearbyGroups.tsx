@@ -4,10 +4,12 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/EmptyState';
+import { OfflineNotice } from '@/components/OfflineNotice';
 import { PagedList } from '@/components/PagedList';
 import { QueryView } from '@/components/QueryView';
 import { Tag } from '@/components/Tag';
 import { useFormat } from '@/lib/useFormat';
+import { useIsOnline } from '@/stores/device.store';
 import { useNearbyGroups } from '@/stores/groups.store';
 import { useWhereabouts } from '../hooks/useWhereabouts';
 import { GroupRow } from './GroupRow';
@@ -37,10 +39,12 @@ function GroupsAround({ point }: { point: LatLng }): ReactNode {
   const navigation = useNavigation();
   const format = useFormat();
   const query = useNearbyGroups(point);
+  const isOnline = useIsOnline();
   return (
     <PagedList
       query={query}
       keyOf={({ id }) => id}
+      header={isOnline ? undefined : <OfflineNotice />}
       renderItem={(group) => (
         <GroupRow
           group={group}
