@@ -11,7 +11,9 @@ CREATE TABLE users (
   is_organiser BOOLEAN NOT NULL DEFAULT FALSE,
   -- Counts the changes to the user's own records, so that a phone can ask what is new.
   revision BIGINT NOT NULL DEFAULT 0,
-  created_at DATETIME(3) NOT NULL
+  created_at DATETIME(3) NOT NULL,
+  -- Boards leave out the few who aren't verified.
+  INDEX by_verified (verified)
 ) CHARACTER SET utf8mb4 COLLATE utf8mb4_unicode_520_ci;
 
 CREATE TABLE sign_in_codes (

@@ -1,4 +1,3 @@
--- Workouts
 INSERT INTO guides (id, kind, activity_type, level, sort_order, title, summary, body) VALUES
 ('walk-run-1', 'workout', 'run', 'beginner', 10, 'First walk-run',
 'Seven runs of one minute, with a two-minute walk between them. Go slower than you think you should: a jog that is barely faster than your walk is just right.', '
