@@ -63,13 +63,11 @@ export class Gate {
     const { beforeAnchor, anchor } = this;
     if (!beforeAnchor || !anchor) return false;
 
-    const isGentlerWithoutAnchor =
-      this.plausibleSpeed(beforeAnchor, fix) < speedBetween(beforeAnchor, anchor);
-    if (!isGentlerWithoutAnchor) return false;
-
-    return secondsBetween(beforeAnchor, anchor) >= LOST_SIGNAL_SECONDS
-      ? speedBetween(anchor, fix) > this.maxSpeedMps
-      : isImpossibleDetour(beforeAnchor, anchor, fix);
+    const isSuspect =
+      secondsBetween(beforeAnchor, anchor) >= LOST_SIGNAL_SECONDS
+        ? speedBetween(anchor, fix) > this.maxSpeedMps
+        : isImpossibleDetour(beforeAnchor, anchor, fix);
+    return isSuspect && this.plausibleSpeed(beforeAnchor, fix) < speedBetween(beforeAnchor, anchor);
   }
 
   /** Infinity where the one fix can't have followed the other. */
@@ -85,6 +83,9 @@ function isBridgeable(from: Fix, to: Fix): boolean {
 }
 
 function isImpossibleDetour(from: Fix, via: Fix, to: Fix): boolean {
-  const detourM = metresBetween(from, via) + metresBetween(via, to) - metresBetween(from, to);
-  return detourM > MAX_ACCELERATION_MPS2 * secondsBetween(from, via) * secondsBetween(via, to);
+  const longestM = MAX_ACCELERATION_MPS2 * secondsBetween(from, via) * secondsBetween(via, to);
+  const outM = metresBetween(from, via);
+  // No detour is longer than there and back.
+  if (2 * outM <= longestM) return false;
+  return outM + metresBetween(via, to) - metresBetween(from, to) > longestM;
 }
