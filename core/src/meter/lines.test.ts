@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { Outing } from '../../../test/support/outing';
 import type { LatLng } from '../track/fix';
 import { lineLengthM } from '../track/geo';
-import { linesToDraw, MAX_LINE_POINTS } from './lines';
+import { linesToDraw, MAX_GUIDE_POINTS, MAX_LINE_POINTS } from './lines';
 import type { LiveLine } from './lines';
 import { Meter } from './meter';
 
@@ -84,12 +84,12 @@ describe('the live line', () => {
     expect(versions.size).toBeLessThanOrEqual(7);
   });
 
-  test('it fits the limit at every moment of twelve hours', () => {
+  test('it leaves room for a guide at every moment of twelve hours', () => {
     let mostPoints = 0;
     watch(staircase(12 * 60), ({ history, tail }) => {
       const points = [...history, ...tail].reduce((sum, line) => sum + line.length, 0);
       mostPoints = Math.max(mostPoints, points);
     });
-    expect(mostPoints).toBeLessThanOrEqual(MAX_LINE_POINTS);
+    expect(mostPoints + MAX_GUIDE_POINTS).toBeLessThanOrEqual(MAX_LINE_POINTS);
   });
 });

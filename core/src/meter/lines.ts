@@ -4,10 +4,12 @@ import type { CountedPoint, Measurement } from './measurement';
 
 /** The most points that a map is asked to draw. */
 export const MAX_LINE_POINTS = 2000;
+/** The part of them that a live map keeps for the route being followed. */
+export const MAX_GUIDE_POINTS = 1000;
 
 const TAIL_POINTS = 100;
-/** Leaves room for the tail and for the points that aren't final yet. */
-const MAX_HISTORY_POINTS = MAX_LINE_POINTS - 2 * TAIL_POINTS;
+/** Leaves room for the guide, the tail and the points that aren't final yet. */
+const MAX_HISTORY_POINTS = MAX_LINE_POINTS - MAX_GUIDE_POINTS - 2 * TAIL_POINTS;
 
 export interface LiveLine {
   /** Thinned, and the same array until the tail next joins it, so a map need not redraw it. */
