@@ -59,7 +59,10 @@ export function isLongEnough(session: { unpausedSeconds: number; distanceM: numb
   return session.unpausedSeconds >= MIN_SESSION_SECONDS && session.distanceM >= MIN_SESSION_M;
 }
 
-function unrankedReasonOf(type: ActivityType, measurement: Measurement): UnrankedReason | null {
+export function unrankedReasonOf(
+  type: ActivityType,
+  measurement: Measurement,
+): UnrankedReason | null {
   if (type === 'ride') return isTooFastForARide(measurement) ? 'tooFastRide' : null;
   return isTooFastOnFoot(measurement) ? 'tooFastOnFoot' : null;
 }
