@@ -1,4 +1,4 @@
-import { instantAtDistance, judgeAttempt, summariseSession } from '@wayfellow/core';
+import { instantAtDistance, judgeAttempt, unrankedReasonOf } from '@wayfellow/core';
 import type { EventVerdict, Measurement } from '@wayfellow/core';
 import type { EventView } from '@wayfellow/server/schemas/event.schema';
 import { i18n } from '@/locales/i18n';
@@ -30,7 +30,7 @@ export function judgeRecording(
   return judgeAttempt(event, {
     type,
     startedAt,
-    unrankedReason: summariseSession(type, measurement, null).unrankedReason,
+    unrankedReason: unrankedReasonOf(type, measurement),
     reachedAt: instantAtDistance(measurement, event.distanceM),
     syncedAt: now,
   });
