@@ -25,7 +25,7 @@ export * from './input/fields';
 export * from './input/numbers';
 export * from './input/text';
 export * from './limits';
-export { linesToDraw, MAX_LINE_POINTS, type LiveLine } from './meter/lines';
+export { linesToDraw, MAX_GUIDE_POINTS, MAX_LINE_POINTS, type LiveLine } from './meter/lines';
 export * from './meter/measurement';
 export * from './meter/meter';
 export type { RouteRun } from './route/attempt';
