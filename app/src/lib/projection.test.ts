@@ -1,7 +1,15 @@
 import type { LatLng } from '@wayfellow/core';
 import fc from 'fast-check';
 import { assert, expect, test } from 'vitest';
-import { boundsOf, fitViewport, toLatLng, toPathData, toPixel, type Viewport } from './projection';
+import {
+  boundsOf,
+  fitViewport,
+  pixelsApart,
+  toLatLng,
+  toPathData,
+  toPixel,
+  type Viewport,
+} from './projection';
 
 const SIZE = { width: 300, height: 200 };
 const PADDING = 20;
@@ -69,4 +77,19 @@ test('nothing is drawn between two segments', () => {
   const path = toPathData(viewportAround(lines.flat()), lines);
 
   expect(path.match(/[ML]/g)).toEqual(['M', 'L', 'M', 'L']);
+});
+
+test('no point moves further between two viewports than they are apart', () => {
+  const nearby = fc.record({ lat: between(50, 50.01), lng: between(8, 8.01) });
+  fc.assert(
+    fc.property(nearby, nearby, nearby, (point, second, third) => {
+      const before = viewportAround([point, second]);
+      const after = viewportAround([point, second, third]);
+      const [from, to] = [toPixel(before, point), toPixel(after, point)];
+
+      const moved = Math.max(Math.abs(to.x - from.x), Math.abs(to.y - from.y));
+      expect(moved).toBeLessThan(pixelsApart(before, after) + 0.1);
+    }),
+    { seed: 1 },
+  );
 });

@@ -25,10 +25,10 @@ export interface Viewport extends Size {
 /** Keeps a few steps from being zoomed until they look like a journey. */
 const MIN_SPAN_M = 150;
 
-/** The box to show around some points, going the short way across the antimeridian. */
-export function boundsOf(points: LatLng[]): Bounds | null {
+/** The south-west and north-east of some points, going the short way across the antimeridian. */
+export function cornersOf(points: LatLng[]): LatLng[] {
   const [origin] = points;
-  if (!origin) return null;
+  if (!origin) return [];
 
   let [west, east, south, north] = [0, 0, 0, 0];
   for (const point of points) {
@@ -38,9 +38,21 @@ export function boundsOf(points: LatLng[]): Bounds | null {
     south = Math.min(south, y);
     north = Math.max(north, y);
   }
-  const centre = pointAtOffset(origin, { x: (west + east) / 2, y: (south + north) / 2 });
-  // A degree of longitude has another width at the centre than at the origin.
-  const corner = offsetFrom(centre, pointAtOffset(origin, { x: east, y: north }));
+  return [
+    pointAtOffset(origin, { x: west, y: south }),
+    pointAtOffset(origin, { x: east, y: north }),
+  ];
+}
+
+/** The box to show around some points. */
+export function boundsOf(points: LatLng[]): Bounds | null {
+  const [southWest, northEast] = cornersOf(points);
+  if (!southWest || !northEast) return null;
+
+  const diagonal = offsetFrom(southWest, northEast);
+  const centre = pointAtOffset(southWest, { x: diagonal.x / 2, y: diagonal.y / 2 });
+  // A degree of longitude has another width at the centre than in the south.
+  const corner = offsetFrom(centre, northEast);
   return {
     centre,
     widthM: Math.max(2 * corner.x, MIN_SPAN_M),
@@ -68,6 +80,16 @@ export function toLatLng(viewport: Viewport, { x, y }: Pixel): LatLng {
     x: (x - width / 2) * metresPerPixel,
     y: (height / 2 - y) * metresPerPixel,
   });
+}
+
+/** No point in view moves further than this, across or down, from one viewport to the other. */
+export function pixelsApart(from: Viewport, to: Viewport): number {
+  const shift = offsetFrom(from.centre, to.centre);
+  const panned = Math.max(Math.abs(shift.x), Math.abs(shift.y)) / to.metresPerPixel;
+  const zoomed =
+    (Math.abs(from.metresPerPixel / to.metresPerPixel - 1) * Math.max(from.width, from.height)) / 2;
+  const resized = Math.max(Math.abs(to.width - from.width), Math.abs(to.height - from.height));
+  return panned + zoomed + resized;
 }
 
 /** SVG path data. The pen lifts between lines, so a pause is never drawn. */
