@@ -47,12 +47,12 @@ export function useRouteWithPolyline(polyline: string): SavedRoute | null {
 }
 
 /** A saved route as a map takes it. No route is no lines. */
-export function useRouteLines(id: string | null): LatLng[][] {
+export function useRouteLines(id: string | null, maxPoints = MAX_LINE_POINTS): LatLng[][] {
   const { routes } = useAccount();
   const read = useCallback(() => {
     const polyline = id && routes.polyline(id);
-    return polyline ? thinLines([decodeLine(polyline)], MAX_LINE_POINTS) : [];
-  }, [routes, id]);
+    return polyline ? thinLines([decodeLine(polyline)], maxPoints) : [];
+  }, [routes, id, maxPoints]);
   return useLocalQuery(LINES, read);
 }
 

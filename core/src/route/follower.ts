@@ -62,7 +62,7 @@ export class RouteFollower {
     line: readonly LatLng[],
     private readonly leastShare = LEAST_SHARE_COVERED,
   ) {
-    this.course = new Course(line);
+    this.course = new Course(line, OFF_ROUTE_M);
   }
 
   /** Takes fixes in time order. A change of `segment` is a pause. */
@@ -73,7 +73,7 @@ export class RouteFollower {
     if (this.last && speedBetween(this.last.fix, fix) > FASTEST_MPS) this.wasAway = true;
     this.last = { fix, segment };
 
-    const places = this.course.placesNear(fix, OFF_ROUTE_M);
+    const places = this.course.placesNear(fix);
     if (places.length > 0) this.follow(fix, places);
     else this.stray();
   }

@@ -105,10 +105,26 @@ test('the search that skips far legs finds the nearest point, as measuring to ea
       const line = outing.fixes();
       const position = pointAtOffset(line[index % line.length] ?? { lat: 0, lng: 0 }, aside);
 
-      const foundM = new Course(line).placesNear(position, 50).map(({ asideM }) => asideM);
+      const foundM = new Course(line, 50).placesNear(position).map(({ asideM }) => asideM);
 
       const nearestM = Math.min(...line.map((point) => metresBetween(position, point)));
       expect(Math.abs(Math.min(...foundM) - nearestM)).toBeLessThan(SPEED_MPS);
+    }),
+    SEEDED,
+  );
+});
+
+test('a search that is reused finds the same places as a new one', () => {
+  fc.assert(
+    fc.property(anyRepeat, offset(60), ({ line, fixes }, aside) => {
+      const course = new Course(line, 50);
+      const positions = fixes
+        .filter((_, index) => index % 7 === 0)
+        .map((fix) => pointAtOffset(fix, aside));
+
+      expect(positions.map((position) => course.placesNear(position))).toEqual(
+        positions.map((position) => new Course(line, 50).placesNear(position)),
+      );
     }),
     SEEDED,
   );
