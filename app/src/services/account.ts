@@ -58,6 +58,16 @@ export interface Account extends AccountBase {
 /** A sign-in passes the user that the server answered with. A relaunch has theirs in SQLite. */
 export function openAccount(device: Device, id: string, user?: User): Account {
   const base = openAccountBase(device, id);
+  try {
+    return addFeatures(base, user);
+  } catch (error) {
+    // Or the half that was built would keep its socket and go on syncing.
+    base.lifetime.end();
+    throw error;
+  }
+}
+
+function addFeatures(base: AccountBase, user?: User): Account {
   const socket = createSocket(base);
   const blocks = createBlocks(base, socket);
   const profile = createProfile(base, user);

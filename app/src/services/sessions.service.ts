@@ -15,9 +15,9 @@ import {
   SESSIONS,
 } from '@/database/sessions.table';
 import type { SavedSession, StoredSession } from '@/database/sessions.table';
-import { logFault } from '@/lib/log-fault';
 import type { AccountBase } from './account-base';
 import type { ApiClient } from './api/api-client';
+import { bestEffort } from './best-effort';
 
 const KIND = 'session';
 
@@ -53,12 +53,7 @@ export function createSessions({ api, changes, database, outbox }: AccountBase):
 
   async function fetchTrack(id: string): Promise<Segment[]> {
     const session = await parseResponse(api.sessions[':id'].$get({ param: { id } }));
-    try {
-      putTrack(database, id, session.segments);
-    } catch (error) {
-      // With a full disk the track can still be shown, and fetched again next time.
-      logFault(error);
-    }
+    bestEffort(() => putTrack(database, id, session.segments));
     return decodeSegments(session.segments, Date.parse(session.startedAt));
   }
 

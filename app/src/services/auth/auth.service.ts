@@ -7,6 +7,7 @@ import { openAccount } from '../account';
 import type { Account } from '../account';
 import { createApiClient } from '../api/api-client';
 import { createTransport } from '../api/transport';
+import { bestEffort } from '../best-effort';
 import type { Lifetime } from '../lifetime';
 import type { User } from '../profile.service';
 import { onChanceToConnect } from '../sync/chance-to-connect';
@@ -60,7 +61,8 @@ export function createAuth(device: Device, lifetime: Lifetime): Auth {
   }
 
   const signedInId = device.preferences.getItem(SIGNED_IN_ID);
-  if (signedInId) enter(signedInId);
+  // A throw here would crash every launch. Instead Welcome shows, and the next launch tries again.
+  if (signedInId) bestEffort(() => enter(signedInId));
   lifetime.onEnd(() => store.getState().account?.lifetime.end());
   onChanceToConnect(device, lifetime, () => revocations.revokeRetired().catch(logFault));
 

@@ -1,8 +1,8 @@
 import { addLocalDays, streakOf } from '@wayfellow/core';
 import type { Streak } from '@wayfellow/core';
 import { putCheckpoint, selectActivity, selectCheckpoint } from '@/database/streak.table';
-import { logFault } from '@/lib/log-fault';
 import type { AccountBase } from '../account-base';
+import { bestEffort } from '../best-effort';
 import { RECENT_DAYS } from './recent-dates';
 
 const FIRST_DATE = '0000-01-01';
@@ -20,12 +20,7 @@ export function createStreakReader({ database }: AccountBase): StreakReader {
 
     const since = selectActivity(database, { from: checkpoint?.date ?? FIRST_DATE, until: date });
     const streak = streakOf(since, date, checkpoint?.streak);
-    try {
-      putCheckpoint(database, { date, streak });
-    } catch (error) {
-      // With a full disk the streak can still be shown, and counted again next time.
-      logFault(error);
-    }
+    bestEffort(() => putCheckpoint(database, { date, streak }));
     return streak;
   }
 

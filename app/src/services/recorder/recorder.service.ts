@@ -7,6 +7,7 @@ import type { FixHandler } from '@/device/location';
 import { createListeners } from '@/lib/listeners';
 import { logFault } from '@/lib/log-fault';
 import type { AccountBase } from '../account-base';
+import { bestEffort } from '../best-effort';
 import type { Profile } from '../profile.service';
 import type { Sessions } from '../sessions.service';
 import { Draft } from './draft';
@@ -23,6 +24,7 @@ const UNDRAWN: LiveLine = { history: [], tail: [] };
 
 type StartOptions = Pick<DraftSetup, 'type' | 'notice'> & Partial<Aim>;
 
+/** A listener that throws is logged, and stops neither the recorder nor the other listeners. */
 export interface Recorder {
   /** For screens. In the background it changes only when the recording's state does. */
   store: StoreApi<{ recording: Recording | null }>;
@@ -39,7 +41,7 @@ export interface Recorder {
   onFixes: FixHandler;
   /** Called after each batch of fixes, change of state and redraw, with or without a screen. */
   onProgress(listener: (progress: RecordingProgress) => void): Unsubscribe;
-  /** Called in the transaction that stores the session. */
+  /** Called once the session is stored. */
   onSave(listener: (aim: Aim) => void): Unsubscribe;
 }
 
@@ -142,10 +144,8 @@ export function createRecorder(base: AccountBase, profile: Profile, sessions: Se
     const figures = summariseSession(type, meter.measurement(), weightKg);
     const details = { id, type, title, startedAt, endedAt, localDate, weightKg, routeId };
     const segments = encodeSegments(draft.segments(), startedAt);
-    end(() => {
-      sessions.add({ ...details, ...figures }, segments);
-      saves.emit(draft.setup.aim);
-    });
+    end(() => sessions.add({ ...details, ...figures }, segments));
+    saves.emit(draft.setup.aim);
     return id;
   }
 
@@ -177,7 +177,7 @@ export function createRecorder(base: AccountBase, profile: Profile, sessions: Se
     save,
     discard: () => end(),
     onFixes,
-    onProgress: listeners.add,
-    onSave: saves.add,
+    onProgress: (listener) => listeners.add((progress) => bestEffort(() => listener(progress))),
+    onSave: (listener) => saves.add((aim) => bestEffort(() => listener(aim))),
   };
 }
