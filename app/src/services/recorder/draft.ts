@@ -4,6 +4,7 @@ import type { AccountDatabase } from '@/database/account-database';
 import { documentNamed } from '@/database/documents.table';
 import { deleteFixes, insertFixes, selectFixes } from '@/database/track-points.table';
 import { logFault } from '@/lib/log-fault';
+import { allowForSetBack, inRecordingTime } from './clock-lag';
 import type { Aim } from './recording';
 import { stretchAt } from './timeline';
 import type { Timeline } from './timeline';
@@ -39,6 +40,7 @@ export class Draft {
   isStorageFull = false;
   private unwrittenFixes: Fix[] = [];
   private writtenTimeline: Timeline;
+  private lastPhoneNow: number | null = null;
 
   static begin(database: AccountDatabase, setup: DraftSetup, timeline: Timeline): Draft {
     documentNamed<StoredDraft>(database, RECORDING).write({ setup, timeline });
@@ -66,8 +68,23 @@ export class Draft {
     return this.fixes.at(-1)?.t ?? this.timeline.startedAt;
   }
 
-  addFixes(batch: Fix[]): void {
-    for (const fix of usableInTimeOrder(batch).map(roundFix)) {
+  /** GPS time can run ahead of the phone's, and no kept fix may fall after a pause or the end. */
+  timeAt(phoneNow: number): number {
+    return Math.max(phoneNow + this.timeline.clockLagMs, this.lastFixAt);
+  }
+
+  checkClock(phoneNow: number, newFixes: Fix[] = []): void {
+    const mayHaveBeenSetBack = this.lastPhoneNow === null || phoneNow < this.lastPhoneNow;
+    this.lastPhoneNow = phoneNow;
+    if (!mayHaveBeenSetBack) return;
+    this.timeline = allowForSetBack(this.timeline, this.lastFixAt, phoneNow, newFixes);
+  }
+
+  addFixes(batch: Fix[], phoneNow: number): void {
+    const usable = usableInTimeOrder(batch);
+    this.checkClock(phoneNow, usable);
+    for (const stamped of usable) {
+      const fix = roundFix(inRecordingTime(stamped, this.timeline, phoneNow));
       if (stretchAt(this.timeline, fix.t) >= 0) this.insert(fix);
     }
     this.write();

@@ -64,16 +64,13 @@ export function createRecorder(base: AccountBase, profile: Profile, sessions: Se
   let lastHeard: HeardFix | undefined;
   let redrawTimer: ReturnType<typeof setInterval> | undefined;
 
-  // GPS time can run ahead of the phone's clock, and no kept fix may fall after a pause or the end.
-  const nowFor = (draft: Draft): number => Math.max(clock.now(), draft.lastFixAt);
-
   function requireLive(): Live {
     if (!live) throw new Error('There is no recording.');
     return live;
   }
 
   function progressOf({ draft, meter }: Live): RecordingProgress {
-    return meter.progress(nowFor(draft), signalOf(lastHeard, clock.now()));
+    return meter.progress(draft.timeAt(clock.now()), signalOf(lastHeard, clock.now()));
   }
 
   function publish(): void {
@@ -89,7 +86,8 @@ export function createRecorder(base: AccountBase, profile: Profile, sessions: Se
   /** Timers stall in the background, so every event also checks the 12-hour stop. */
   function advance(step?: (timeline: Timeline, now: number) => Timeline): void {
     if (live) {
-      const now = nowFor(live.draft);
+      live.draft.checkClock(clock.now());
+      const now = live.draft.timeAt(clock.now());
       const timeline = applyTimeLimit(live.draft.timeline, now);
       live.draft.setTimeline(step?.(timeline, now) ?? timeline);
     }
@@ -156,7 +154,7 @@ export function createRecorder(base: AccountBase, profile: Profile, sessions: Se
   }
 
   function onFixes(fixes: Fix[]): void {
-    live?.draft.addFixes(fixes);
+    live?.draft.addFixes(fixes, clock.now());
     const newest = fixes.at(-1);
     if (newest) lastHeard = { at: clock.now(), accuracyM: newest.accuracyM };
     advance();

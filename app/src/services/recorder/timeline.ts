@@ -12,10 +12,12 @@ export interface Timeline {
   startedAt: number;
   stretches: Stretch[];
   endedBy: 'user' | 'timeLimit' | null;
+  /** How far the phone's clock has fallen behind these times, by being set back. */
+  clockLagMs: number;
 }
 
 export function startTimeline(now: number): Timeline {
-  return { startedAt: now, stretches: [{ from: now, to: null }], endedBy: null };
+  return { startedAt: now, stretches: [{ from: now, to: null }], endedBy: null, clockLagMs: 0 };
 }
 
 export function stateOf({ stretches, endedBy }: Timeline): RecordingProgress['state'] {
