@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { createWayfellow } from '@/services/wayfellow';
 import { muteFaultLog } from './support/fault-log';
 import { recordingUnderWay } from './support/recording';
@@ -60,12 +60,16 @@ describe('a launch', () => {
     expect(mover.recording.distanceM).toBe(300);
   });
 
-  test("that can't open the account's file leaves the recording for the next one", async () => {
+  test("that can't open the account's file tries again on coming to the front", async () => {
     const { mover, phone } = await recordingUnderWay();
     phone.travel({ distanceM: 300, seconds: 100 });
 
-    phone.launch((device) => createWayfellow({ ...device, openDatabase: fail }));
-    mover.relaunch();
+    phone.set({ isLocked: true });
+    mover.wayfellow = phone.launch((device) => {
+      const openDatabase = vi.fn(device.openDatabase).mockImplementationOnce(fail);
+      return createWayfellow({ ...device, openDatabase });
+    });
+    phone.set({ isLocked: false });
 
     expect(mover.recording.distanceM).toBe(300);
   });

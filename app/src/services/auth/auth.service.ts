@@ -60,9 +60,14 @@ export function createAuth(device: Device, lifetime: Lifetime): Auth {
     store.setState({ account: null, needsSignIn: false });
   }
 
-  const signedInId = device.preferences.getItem(SIGNED_IN_ID);
-  // A throw here would crash every launch. Instead Welcome shows, and the next launch tries again.
-  if (signedInId) bestEffort(() => enter(signedInId));
+  /** A throw here would crash every launch. Instead Welcome shows, until a later try works. */
+  function reopenAccount(): void {
+    const signedInId = device.preferences.getItem(SIGNED_IN_ID);
+    if (signedInId && !store.getState().account) bestEffort(() => enter(signedInId));
+  }
+
+  reopenAccount();
+  lifetime.onEnd(device.lifecycle.onChange(reopenAccount));
   lifetime.onEnd(() => store.getState().account?.lifetime.end());
   onChanceToConnect(device, lifetime, () => revocations.revokeRetired().catch(logFault));
 
