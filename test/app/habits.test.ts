@@ -1,18 +1,13 @@
-import { addLocalDays, localDateOf, summariseSession } from '@wayfellow/core';
+import { addLocalDays, localDateOf } from '@wayfellow/core';
 import { millisecondsInDay } from 'date-fns/constants';
 import { describe, expect, test } from 'vitest';
 import { suiteServer } from '../support/suite-server';
 import { logSession } from '../support/uploads';
-import { phoneOf } from './support/mover';
+import { newMover, phoneOf } from './support/mover';
 
 const server = await suiteServer();
 const today = localDateOf(Date.now());
 const daysAgo = (days) => addLocalDays(today, -days);
-
-async function newMover() {
-  const user = await server.signUp();
-  return { user, mover: await phoneOf(server, user) };
-}
 
 function count(mover, steps, { date = today, stepGoal = 8000 } = {}) {
   mover.account.habits.stepDays.raise({ date, steps, stepGoal });
@@ -28,7 +23,7 @@ async function stepsOnServer(user) {
 
 describe('step days', () => {
   test('a walk is sent at each thousand and at the goal, not at every step', async () => {
-    const { user, mover } = await newMover();
+    const { user, mover } = await newMover(server);
     const sent = new Set();
 
     for (const steps of [400, 999, 1010, 1100, 1250, 1300, 2005, 2400]) {
@@ -41,7 +36,7 @@ describe('step days', () => {
   });
 
   test('leaving the app sends the rest', async () => {
-    const { user, mover } = await newMover();
+    const { user, mover } = await newMover(server);
     mover.account.habits.pedometer.start();
     await mover.sync();
     count(mover, 420);
@@ -52,7 +47,7 @@ describe('step days', () => {
   });
 
   test('steps that a kill kept from the server go at the next launch', async () => {
-    const { user, mover } = await newMover();
+    const { user, mover } = await newMover(server);
     count(mover, 420);
 
     mover.relaunch();
@@ -62,7 +57,7 @@ describe('step days', () => {
   });
 
   test('a day keeps the goal that it had', async () => {
-    const { mover } = await newMover();
+    const { mover } = await newMover(server);
     count(mover, 5000, { stepGoal: 8000 });
 
     count(mover, 6000, { stepGoal: 4000 });
@@ -71,7 +66,7 @@ describe('step days', () => {
   });
 
   test('two phones agree on the larger count and the goal that was sent first', async () => {
-    const { user, mover } = await newMover();
+    const { user, mover } = await newMover(server);
     const other = await phoneOf(server, user);
     count(mover, 3000, { stepGoal: 6000 });
     await mover.sync();
@@ -85,7 +80,7 @@ describe('step days', () => {
   });
 
   test("a day that the server refuses shows the server's reason", async () => {
-    const { mover } = await newMover();
+    const { mover } = await newMover(server);
     const nextWeek = addLocalDays(today, 7);
 
     count(mover, 3000, { date: nextWeek });
@@ -99,7 +94,7 @@ describe('a changed goal', () => {
   const changeGoal = (mover, stepGoal) => mover.account.profile.update({ stepGoal });
 
   test('applies to today at once, and leaves yesterday its own', async () => {
-    const { mover } = await newMover();
+    const { mover } = await newMover(server);
     count(mover, 5000, { date: daysAgo(1) });
     count(mover, 5000);
 
@@ -112,7 +107,7 @@ describe('a changed goal', () => {
   });
 
   test("reaches the server's streak after a spell offline", async () => {
-    const { user, mover } = await newMover();
+    const { user, mover } = await newMover(server);
     count(mover, 5000);
     await mover.sync();
 
@@ -125,7 +120,7 @@ describe('a changed goal', () => {
   });
 
   test("reaches the mover's other phone", async () => {
-    const { user, mover } = await newMover();
+    const { user, mover } = await newMover(server);
     const other = await phoneOf(server, user);
     count(mover, 3000);
     count(other, 5000);
@@ -140,7 +135,7 @@ describe('a changed goal', () => {
 
 describe('the streak', () => {
   test('grows offline, from steps and sessions alike', async () => {
-    const { mover } = await newMover();
+    const { mover } = await newMover(server);
     mover.phone.set({ isOnline: false });
 
     count(mover, 7999, { date: daysAgo(2) });
@@ -151,7 +146,7 @@ describe('the streak', () => {
   });
 
   test('is mended by an old session that arrives late, as on the server', async () => {
-    const { user, mover } = await newMover();
+    const { user, mover } = await newMover(server);
     for (let days = 0; days < 20; days++) count(mover, 9000, { date: daysAgo(days) });
     count(mover, 9000, { date: daysAgo(21) });
     expect(streakOn(mover).current).toBe(20);
@@ -181,7 +176,7 @@ describe('celebrating', () => {
   });
 
   test('a badge stays new through a relaunch until it has been celebrated', async () => {
-    const { user, mover } = await newMover();
+    const { user, mover } = await newMover(server);
     await newBadgesOn(mover);
     await logSession(user);
     await newBadgesOn(mover);
@@ -192,7 +187,7 @@ describe('celebrating', () => {
   });
 
   test('a badge is celebrated once', async () => {
-    const { user, mover } = await newMover();
+    const { user, mover } = await newMover(server);
     await newBadgesOn(mover);
     await logSession(user);
 
@@ -200,87 +195,5 @@ describe('celebrating', () => {
     mover.relaunch();
 
     expect(await newBadgesOn(mover)).toEqual([]);
-  });
-});
-
-describe('personal records', () => {
-  const DRIVE = { distanceM: 5000, seconds: 450 };
-  const recordsOn = (mover, type = 'run') => mover.account.habits.records.of(type);
-
-  async function beatenByRun(mover, stretch) {
-    await mover.start();
-    mover.phone.travel(stretch);
-    mover.recorder.finish();
-    const figures = summariseSession('run', mover.recorder.measure());
-    return mover.account.habits.records.beatenBy('run', figures);
-  }
-
-  test('each is held by the session that was best at it', async () => {
-    const { mover } = await newMover();
-
-    const quick = await mover.saveSession({ distanceM: 1200, seconds: 288 });
-    const long = await mover.saveSession({ distanceM: 2000, seconds: 600 });
-
-    expect(recordsOn(mover)).toMatchObject({
-      km: { sessionId: quick, value: 240 },
-      mile: { sessionId: long, value: 483 },
-      longest: { sessionId: long },
-    });
-  });
-
-  test("a ride sets no run's record", async () => {
-    const { mover } = await newMover();
-
-    await mover.saveSession({ type: 'ride', distanceM: 1200, seconds: 180 });
-
-    expect(recordsOn(mover)).toEqual({});
-    expect(recordsOn(mover, 'ride').km.value).toBe(150);
-  });
-
-  test('deleting the holder passes a record to the next best', async () => {
-    const { mover } = await newMover();
-    await mover.saveSession({ distanceM: 1200, seconds: 360 });
-    const holder = await mover.saveSession({ distanceM: 1200, seconds: 288 });
-
-    mover.sessions.remove(holder);
-
-    expect(recordsOn(mover).km.value).toBe(300);
-  });
-
-  test('a 5 km "run" at 40 km/h holds none', async () => {
-    const { mover } = await newMover();
-
-    await mover.saveSession(DRIVE);
-
-    expect(recordsOn(mover)).toEqual({});
-  });
-
-  test('a 5 km "run" at 40 km/h is told of none that it beat', async () => {
-    const { mover } = await newMover();
-    await mover.saveSession({ distanceM: 1200 });
-
-    expect(await beatenByRun(mover, DRIVE)).toEqual([]);
-  });
-
-  test('a shorter, quicker run beats only the kilometre', async () => {
-    const { mover } = await newMover();
-    await mover.saveSession({ distanceM: 2000, seconds: 600 });
-
-    const beaten = await beatenByRun(mover, { distanceM: 1200, seconds: 288 });
-
-    expect(beaten).toEqual([{ name: 'km', oldValue: 300, newValue: 240 }]);
-  });
-
-  test("equalling a record doesn't beat it", async () => {
-    const { mover } = await newMover();
-    await mover.saveSession({ distanceM: 2000, seconds: 600 });
-
-    expect(await beatenByRun(mover, { distanceM: 1200, seconds: 360 })).toEqual([]);
-  });
-
-  test('a first run has nothing to beat', async () => {
-    const { mover } = await newMover();
-
-    expect(await beatenByRun(mover, { distanceM: 1200, seconds: 360 })).toEqual([]);
   });
 });

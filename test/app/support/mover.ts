@@ -60,6 +60,11 @@ export async function phoneOf(server, user, options = {}) {
   return mover;
 }
 
+export async function newMover(server) {
+  const user = await server.signUp();
+  return { user, mover: await phoneOf(server, user) };
+}
+
 /** A phone that is signed in to an in-memory server of its own. */
 export async function moverInMemory() {
   const server = createMemoryServer();
