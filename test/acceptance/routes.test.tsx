@@ -44,3 +44,15 @@ test('offline, a route from the summary can be picked, and is raced against that
   expect(screen.getByText('0.20 km left')).toBeOnTheScreen();
   expect(screen.getByText('10 s behind')).toBeOnTheScreen();
 });
+
+test('deleting a route lets its session be saved as one again', async () => {
+  await launchSignedIn();
+  await recordRun({ distanceM: 250 });
+  await saveAsRoute('Canal');
+
+  await press(/^Canal/);
+  await press('Delete');
+  await press('Delete route');
+
+  expect(await screen.findByRole('button', { name: 'Save as route' })).toBeOnTheScreen();
+});
