@@ -5,6 +5,8 @@ import mysql, {
   type RowDataPacket,
 } from 'mysql2/promise';
 
+const TRIES_AT_A_TRANSACTION = 3;
+
 /** An array fills `IN (?)`, and an array of arrays fills `VALUES ?`. */
 export type SqlValue = string | number | boolean | Date | null | SqlValue[];
 
@@ -22,6 +24,7 @@ export interface Transaction extends Sql {
 
 export interface Database extends Sql {
   pool: Pool;
+  /** After a deadlock the work runs again, so whatever isn't SQL belongs in `afterCommit`. */
   transaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
 }
 
@@ -40,7 +43,11 @@ export function connectDatabase(url: string): Database {
       if (error) connection.destroy();
     });
   });
-  return { ...sqlOn(pool), pool, transaction: (work) => inTransaction(pool, work) };
+  return {
+    ...sqlOn(pool),
+    pool,
+    transaction: (work) => retryingDeadlocks(() => inTransaction(pool, work)),
+  };
 }
 
 function sqlOn(connection: Pool | PoolConnection): Sql {
@@ -57,6 +64,22 @@ function sqlOn(connection: Pool | PoolConnection): Sql {
     return result.affectedRows;
   }
   return { all, first, run };
+}
+
+/** We lock in one order, but a deletion's cascade locks in its own, and MySQL then undoes one side. */
+async function retryingDeadlocks<Result>(attempt: () => Promise<Result>): Promise<Result> {
+  for (let tries = 1; tries < TRIES_AT_A_TRANSACTION; tries += 1) {
+    try {
+      return await attempt();
+    } catch (error) {
+      if (!isDeadlock(error)) throw error;
+    }
+  }
+  return attempt();
+}
+
+function isDeadlock(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === 'ER_LOCK_DEADLOCK';
 }
 
 async function inTransaction<Result>(
