@@ -1,3 +1,5 @@
+import { unescape } from 'node:querystring';
+
 const GATEWAY_TIMEOUT_MS = 8000;
 
 export interface SmsSender {
@@ -5,11 +7,19 @@ export interface SmsSender {
 }
 
 export function gatewaySender(gatewayUrl: string): SmsSender {
+  // fetch refuses an address that holds a password, and quotes it in the error.
+  const { origin, pathname, search, username, password } = new URL(gatewayUrl);
+  const headers = new Headers({ 'Content-Type': 'application/json' });
+  if (username || password) {
+    const login = Buffer.from(unescape(`${username}:${password}`));
+    headers.set('Authorization', `Basic ${login.toString('base64')}`);
+  }
+
   return {
     async send(sms) {
-      const response = await fetch(gatewayUrl, {
+      const response = await fetch(origin + pathname + search, {
         method: 'POST',
-        headers: { 'Content-Type': 'application/json' },
+        headers,
         body: JSON.stringify(sms),
         signal: AbortSignal.timeout(GATEWAY_TIMEOUT_MS),
       });
