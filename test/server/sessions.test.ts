@@ -64,6 +64,15 @@ test('a deletion that overtakes its upload still wins', async () => {
   expect(await historyOf(ana)).toEqual([]);
 });
 
+test('an id of no known UUID version never costs the run', async () => {
+  const ana = await server.signUp();
+  const { status } = await ana.put(
+    '/sessions/11111111-2222-3333-4444-555555555555',
+    sessionUpload(),
+  );
+  expect(status).toBe(200);
+});
+
 test('an unknown route never costs the run', async () => {
   const session = await logSession(await server.signUp(), { routeId: randomUUID() });
   expect(session.routeId).toBeNull();

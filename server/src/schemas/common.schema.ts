@@ -7,7 +7,8 @@ function isInThisCentury(text: string): boolean {
   return text.startsWith('20');
 }
 
-export const idSchema = z.uuid().toLowerCase();
+/** Any UUID's shape will do, whatever version it claims. */
+export const idSchema = z.guid().toLowerCase();
 
 export const idParams = z.object({ id: idSchema });
 
