@@ -1,5 +1,5 @@
 import { announceLiveEvents } from '@wayfellow/server/services/event-news.service';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { SimulatedClock } from '../../dev/stand-ins/clock';
 import { liveEvent, moveClockTo, openEvent } from '../support/events';
 import { suiteServer } from '../support/suite-server';
@@ -41,6 +41,20 @@ describe('editing a published event', () => {
   test('the distance is fixed once the event is live', async () => {
     const { event } = await liveEvent(server);
     expect((await edit(event, { distanceM: 5000 })).error.code).toBe('already_started');
+  });
+
+  test('a live event can be renamed by sending every field', async () => {
+    const { event, ana } = await liveEvent(server);
+    const fields = await event.seenBy(ana);
+    expect((await edit(event, { ...fields, name: 'Harbour Sprint' })).name).toBe('Harbour Sprint');
+  });
+
+  test("a push sender that hangs doesn't hold up the edit", async () => {
+    const event = await openEvent(server);
+    await event.enter();
+    const send = vi.spyOn(server.backend.push, 'send').mockReturnValue(new Promise(() => {}));
+    onTestFinished(() => send.mockRestore());
+    expect((await edit(event, { distanceM: 5000 })).distanceM).toBe(5000);
   });
 
   test('a run in the added time of a lengthened window counts', async () => {

@@ -50,12 +50,19 @@ export function windowAheadSchema(now: number): z.ZodType<{ liveStart?: Date; li
   });
 }
 
-const EVERY_FIELD = ['name', 'date', 'activityType', 'distanceM', 'liveStart', 'liveEnd'];
+export const EVENT_FIELDS = [
+  'name',
+  'date',
+  'activityType',
+  'distanceM',
+  'liveStart',
+  'liveEnd',
+] as const;
 
 /** Once people have set out, nothing that their results rest on can change. */
-const EDITABLE_FIELDS: Record<EventState, string[]> = {
-  draft: EVERY_FIELD,
-  open: EVERY_FIELD,
+const EDITABLE_FIELDS: Record<EventState, readonly string[]> = {
+  draft: EVENT_FIELDS,
+  open: EVENT_FIELDS,
   live: ['name', 'liveEnd'],
   finished: ['name'],
   cancelled: [],

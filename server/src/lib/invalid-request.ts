@@ -1,4 +1,4 @@
-import type { ZodError } from 'zod';
+import type { ZodError, ZodType } from 'zod';
 import { Refusal } from './refusal';
 
 /** Our own rules refuse in a full sentence. Zod's stock messages need the field's name. */
@@ -10,4 +10,11 @@ export function invalidRequest({ issues: [issue] }: ZodError): Refusal {
     'invalid_request',
     standsAlone ? message : `${path.join('.')}: ${message}`,
   );
+}
+
+/** For input that no route has checked against this schema. */
+export function parseOrRefuse<Parsed>(schema: ZodType<Parsed>, input: unknown): Parsed {
+  const result = schema.safeParse(input);
+  if (!result.success) throw invalidRequest(result.error);
+  return result.data;
 }

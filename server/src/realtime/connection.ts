@@ -4,6 +4,7 @@ import type { WebSocket } from 'ws';
 import type { Backend } from '../backend';
 import { sha256 } from '../lib/hash';
 import { authFrameSchema } from '../schemas/socket.schema';
+import { ownEventIds } from '../services/event-news.service';
 import { groupIdsOf } from '../services/membership.service';
 import { addPresence, removePresence } from '../services/presence.service';
 import { findUserByToken } from '../services/token.service';
@@ -97,9 +98,16 @@ export class Connection {
     hub.join(socket, `user:${id}`);
     this.conversation = new Conversation(backend, hub, socket, { id, verified });
     await addPresence(backend.db, this.id, id);
-    const groupIds = verified ? await groupIdsOf(backend.db, id) : [];
-    for (const groupId of groupIds) hub.joinUnlessUnfollowed(socket, `group:${groupId}`);
+    if (verified) await this.followGroupsAndEvents(id);
     sendFrame(socket, { type: 'ready', data: { userId: id } });
+  }
+
+  private async followGroupsAndEvents(userId: string): Promise<void> {
+    const { backend, hub, socket } = this;
+    for (const id of await groupIdsOf(backend.db, userId)) {
+      hub.joinUnlessUnfollowed(socket, `group:${id}`);
+    }
+    for (const id of await ownEventIds(backend, userId)) hub.join(socket, `event:${id}`);
   }
 
   private async signOff(): Promise<void> {

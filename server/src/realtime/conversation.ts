@@ -1,7 +1,7 @@
 import type { WebSocket } from 'ws';
 import type { Backend } from '../backend';
 import { explainError } from '../lib/explain-error';
-import { invalidRequest } from '../lib/invalid-request';
+import { parseOrRefuse } from '../lib/invalid-request';
 import { Refusal } from '../lib/refusal';
 import {
   refusableMessageSchema,
@@ -29,9 +29,7 @@ export class Conversation {
 
   async answer(frame: unknown): Promise<ServerFrame | null> {
     try {
-      const request = requestFrameSchema.safeParse(frame);
-      if (!request.success) throw invalidRequest(request.error);
-      return await this.carryOut(request.data);
+      return await this.carryOut(parseOrRefuse(requestFrameSchema, frame));
     } catch (error) {
       const failure = explainError(error, this.backend.log);
       const message = refusableMessageSchema.safeParse(frame).data;

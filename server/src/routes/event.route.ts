@@ -7,14 +7,8 @@ import {
   eventListQuery,
   eventSchema,
 } from '../schemas/event.schema';
-import {
-  cancelEvent,
-  createEvent,
-  deleteDraft,
-  editEvent,
-  endEvent,
-  startEvent,
-} from '../services/event-manage.service';
+import { createEvent, editEvent } from '../services/event-edit.service';
+import { cancelEvent, deleteDraft, endEvent, startEvent } from '../services/event-manage.service';
 import { listEvents, viewEvent } from '../services/event-view.service';
 import { createRouter, jsonBody, replies, signedIn } from './router';
 

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { type ChallengeDraft, challengeDraftSchemaAt, type ChallengeKind } from '@wayfellow/core';
 import type { Backend } from '../backend';
 import type { Transaction } from '../lib/database';
+import { parseOrRefuse } from '../lib/invalid-request';
 import { Refusal } from '../lib/refusal';
 import type { Challenge } from '../schemas/challenge.schema';
 import { announceChallenge, recountEveryone } from './challenge-progress.service';
@@ -82,9 +83,7 @@ export async function cancelChallenge(
 }
 
 function termsOfDraft(draft: ChallengeDraft, userId: string, now: number): StoredTerms {
-  const fault = challengeDraftSchemaAt(now).safeParse(draft).error?.issues[0];
-  if (fault) throw new Refusal(400, 'invalid_request', fault.message);
-
+  parseOrRefuse(challengeDraftSchemaAt(now), draft);
   return {
     id: randomUUID(),
     moverId: draft.scope === 'solo' ? userId : null,

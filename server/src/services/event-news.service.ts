@@ -1,8 +1,21 @@
+import { PROVISIONAL_MS } from '@wayfellow/core';
 import type { Backend } from '../backend';
 import { sendPush } from './push.service';
 
 export function tellEventWatchers({ realtime }: Backend, eventId: string): void {
   realtime.publishMerged(`event:${eventId}`, { type: 'event.leaderboard', data: { eventId } });
+}
+
+/** The events that a user hears of unasked: those they entered or organise, until results are final. */
+export async function ownEventIds({ db, clock }: Backend, userId: string): Promise<string[]> {
+  const endedAfter = new Date(clock.now() - PROVISIONAL_MS);
+  const events = await db.all<{ id: string }>(
+    `SELECT id FROM registrations JOIN events ON id = event_id WHERE user_id = ? AND live_end > ?
+     UNION ALL
+     SELECT id FROM events WHERE organiser_id = ? AND live_end > ?`,
+    [userId, endedAfter, userId, endedAfter],
+  );
+  return events.map(({ id }) => id);
 }
 
 export async function announceLiveEvents(backend: Backend): Promise<void> {
@@ -36,5 +49,5 @@ export async function pushToEntrants(
     [eventId],
   );
   const userIds = entrants.map(({ id }) => id);
-  await sendPush(backend, { userIds, title, body, data: { type: 'event', eventId } });
+  void sendPush(backend, { userIds, title, body, data: { type: 'event', eventId } });
 }

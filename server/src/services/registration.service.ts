@@ -30,6 +30,7 @@ export async function registerForEvent(
       user.id,
       new Date(backend.clock.now()),
     ]);
+    tx.afterCommit(() => backend.realtime.follow(user.id, `event:${eventId}`));
     tx.afterCommit(() => tellEventWatchers(backend, eventId));
   });
   return viewEvent(backend, user, eventId);
