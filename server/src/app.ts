@@ -24,7 +24,8 @@ export function createApp(
     c.header('Cache-Control', 'no-store');
     return next();
   });
-  app.use(logRequest, discardUnreadBody, limitBody);
+  app.use(logRequest);
+  app.on(['POST', 'PUT', 'PATCH', 'DELETE'], '*', discardUnreadBody, limitBody);
 
   app.route('/', api);
   app.route('/', linkRoutes);
