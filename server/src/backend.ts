@@ -1,8 +1,10 @@
 import type { Logger } from 'pino';
 import type { Settings } from './config/settings.config';
 import type { Database } from './lib/database';
+import type { SharedReads } from './lib/shared-reads';
 import type { Turns } from './lib/turns';
 import type { Realtime } from './realtime/realtime';
+import type { Participant } from './schemas/challenge.schema';
 import type { MailSender } from './senders/mail.sender';
 import type { PushSender } from './senders/push.sender';
 import type { SmsSender } from './senders/sms.sender';
@@ -29,4 +31,5 @@ export interface Backend extends ServerParts {
   db: Database;
   realtime: Realtime;
   chatTurns: Turns;
+  challengeBoards: SharedReads<Participant[]>;
 }

@@ -7,6 +7,7 @@ import type { Backend, ServerParts } from './backend';
 import type { Settings } from './config/settings.config';
 import { scheduleJobs } from './jobs';
 import { connectDatabase } from './lib/database';
+import { SharedReads } from './lib/shared-reads';
 import { Turns } from './lib/turns';
 import { migrate } from './migrate';
 import { serveSockets } from './realtime/gateway';
@@ -34,6 +35,7 @@ export async function launchServer(
     db: connectDatabase(settings.DATABASE_URL),
     realtime: openRealtime(hub, settings, log),
     chatTurns: new Turns(),
+    challengeBoards: new SharedReads(),
   };
   const { http, port } = await listen(createApp(backend, extraMiddleware).fetch, settings);
   const closeSockets = serveSockets(http, backend, hub);
