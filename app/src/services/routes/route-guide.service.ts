@@ -9,6 +9,7 @@ import { SESSIONS } from '@/database/sessions.table';
 import { i18n } from '@/locales/i18n';
 import type { AccountBase } from '../account-base';
 import { inBackground } from '../api/in-background';
+import { bestEffort } from '../best-effort';
 import type { Cues } from '../cues.service';
 import type { Recorder } from '../recorder/recorder.service';
 import type { RecordingProgress } from '../recorder/recording';
@@ -81,10 +82,14 @@ export function createRouteGuide(base: AccountBase, parts: Parts): RouteGuide {
     show(standing);
   }
 
-  // What happened before a relaunch was announced then.
-  const { recording } = recorder.store.getState();
-  following = recording && begin(recording);
-  if (following?.hasRoute()) show(catchUp(following));
+  /** What happened before a relaunch was announced then. */
+  function resumeSilently(): void {
+    const { recording } = recorder.store.getState();
+    following = recording && begin(recording);
+    if (following?.hasRoute()) show(catchUp(following));
+  }
+
+  bestEffort(resumeSilently);
   recorder.onProgress(onProgress);
 
   return { store };
