@@ -1,34 +1,35 @@
+import type { LatLng } from '@wayfellow/core';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { TrackMapProps } from '@/device/views';
-import { boundsOf, fitViewport, toPixel } from '@/lib/projection';
+import { toPixel } from '@/lib/projection';
 import { useSize } from '@/lib/useSize';
 import { IconDisc } from './IconDisc';
 import { MapMark } from './map/MapMark';
 import { GUIDE_COLOR, GUIDE_WIDTH, RouteLine, TRACK_WIDTH } from './map/RouteLine';
 import { ScaleGrid } from './map/ScaleGrid';
+import { useSteadyViewport } from './map/useSteadyViewport';
 import { useTrackLabel } from './map/useTrackLabel';
 import { Text } from './Text';
 import { useToneColor } from './tone';
 
 const PADDING = 32;
+const NO_LINES: LatLng[][] = [];
 
 /** A route drawn to scale on a blank ground, for when there are no map tiles to draw it on. */
 export function TrackSketch(props: TrackMapProps): ReactNode {
-  const { lines, tail = [], guide = [], isLive = false } = props;
+  const { lines, tail = NO_LINES, guide = NO_LINES, isLive = false } = props;
   const label = useTrackLabel(props);
   const accent = useToneColor('accent');
   const [size, onLayout] = useSize();
 
   const track = [...lines, ...tail];
-  const points = track.flat();
-  const [start] = points;
-  const end = points.at(-1);
-  const bounds = boundsOf(points.concat(guide.flat()));
-  const viewport = bounds && size && fitViewport(bounds, size, PADDING);
+  const start = track[0]?.[0];
+  const end = track.at(-1)?.at(-1);
+  const viewport = useSteadyViewport({ lines, tail, guide }, size, PADDING);
 
   return (
     <View
@@ -38,11 +39,12 @@ export function TrackSketch(props: TrackMapProps): ReactNode {
       className="flex-1 bg-surface"
       onLayout={onLayout}
     >
-      {!bounds && <NoRoute isLive={isLive} />}
+      {!start && guide.length === 0 && <NoRoute isLive={isLive} />}
       {viewport && (
         <ScaleGrid viewport={viewport}>
           <RouteLine viewport={viewport} lines={guide} color={GUIDE_COLOR} width={GUIDE_WIDTH} />
-          <RouteLine viewport={viewport} lines={track} color={accent} width={TRACK_WIDTH} />
+          <RouteLine viewport={viewport} lines={lines} color={accent} width={TRACK_WIDTH} />
+          <RouteLine viewport={viewport} lines={tail} color={accent} width={TRACK_WIDTH} />
           {start && <MapMark kind="start" at={toPixel(viewport, start)} />}
           {end && <MapMark kind={isLive ? 'position' : 'finish'} at={toPixel(viewport, end)} />}
         </ScaleGrid>

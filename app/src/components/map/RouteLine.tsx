@@ -1,5 +1,5 @@
 import type { LatLng } from '@wayfellow/core';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Path } from 'react-native-svg';
 import { toPathData, type Viewport } from '@/lib/projection';
 
@@ -15,7 +15,12 @@ interface RouteLineProps {
   width: number;
 }
 
-export function RouteLine({ viewport, lines, color, width }: RouteLineProps): ReactNode {
+export const RouteLine = memo(function RouteLine({
+  viewport,
+  lines,
+  color,
+  width,
+}: RouteLineProps): ReactNode {
   return (
     <Path
       d={toPathData(viewport, lines)}
@@ -26,4 +31,4 @@ export function RouteLine({ viewport, lines, color, width }: RouteLineProps): Re
       strokeLinejoin="round"
     />
   );
-}
+});
