@@ -69,7 +69,7 @@ describe('a group', () => {
     await press(/Ben/);
     await press('Make admin');
     await press('Make admin');
-    await waitFor(() => expect(screen.getAllByText('Admin')).toHaveLength(2));
+    await waitFor(() => expect(screen.getAllByText('Admin').length).toBe(2));
 
     await press('Group options');
     await press('Leave group');
