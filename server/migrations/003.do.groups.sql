@@ -9,13 +9,8 @@ CREATE TABLE mover_groups (
   -- Who founded the group. Rights come from memberships.role alone.
   owner_id CHAR(36) CHARACTER SET ascii,
   created_at DATETIME(3) NOT NULL,
-  -- Where the home point lies, as row * 8 + column, in ever smaller tiles of 8 by 8 parts.
-  tile_1 TINYINT AS (FLOOR((home_lat + 90) / 64) % 8 * 8 + FLOOR((home_lng + 180) / 64) % 8) STORED,
-  tile_2 TINYINT AS (FLOOR((home_lat + 90) / 8) % 8 * 8 + FLOOR((home_lng + 180) / 8) % 8) STORED,
-  tile_3 TINYINT AS (FLOOR((home_lat + 90) / 1) % 8 * 8 + FLOOR((home_lng + 180) / 1) % 8) STORED,
-  tile_4 TINYINT AS (FLOOR((home_lat + 90) * 8) % 8 * 8 + FLOOR((home_lng + 180) * 8) % 8) STORED,
-  tile_5 TINYINT AS (FLOOR((home_lat + 90) * 64) % 8 * 8 + FLOOR((home_lng + 180) * 64) % 8) STORED,
-  INDEX by_tile (visibility, tile_1, tile_2, tile_3, tile_4, tile_5, home_lat, home_lng),
+  home_band TINYINT AS (FLOOR(home_lat)) STORED,
+  INDEX by_place (visibility, home_band, home_lng, home_lat),
   FOREIGN KEY (owner_id) REFERENCES users (id) ON DELETE SET NULL
 ) CHARACTER SET utf8mb4 COLLATE utf8mb4_unicode_520_ci;
 

@@ -32,9 +32,9 @@ async function groupsAt(homes) {
   return rows.map(([id]) => id);
 }
 
-/** So many groups that the search splits their tile down to the smallest. */
+/** More than a page of groups, so that the search stops widening when it reaches them. */
 function crowdAt(lat, lng) {
-  return groupsAt(Array(200).fill({ lat, lng }));
+  return groupsAt(Array(25).fill({ lat, lng }));
 }
 
 async function nearestTo(lat, lng) {

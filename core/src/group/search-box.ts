@@ -1,5 +1,5 @@
 import type { LatLng } from '../track/fix';
-import { metresBetween } from '../track/geo';
+import { pointAtOffset } from '../track/geo';
 
 /** In degrees, with `west` no greater than `east`. */
 export interface SearchBox {
@@ -9,27 +9,28 @@ export interface SearchBox {
   east: number;
 }
 
-/** No place in the box is nearer than this. */
-export function leastMetresTo(from: LatLng, { south, north, west, east }: SearchBox): number {
-  const meridians = from.lng >= west && from.lng <= east ? [from.lng] : [west, east];
-  const candidates = meridians.flatMap((lng) =>
-    [south, north, nearestLatitudeOn(lng, from)]
-      .filter((lat) => lat >= south && lat <= north)
-      .map((lat) => ({ lat, lng })),
-  );
-  return Math.min(...candidates.map((place) => metresBetween(from, place)));
+/** The box that holds a circle on the globe, or its two parts if it crosses the antimeridian. */
+export function boxesAround(centre: LatLng, radiusM: number): SearchBox[] {
+  const { lat: south } = pointAtOffset(centre, { x: 0, y: -radiusM });
+  const { lat: north } = pointAtOffset(centre, { x: 0, y: radiusM });
+  const between = (west: number, east: number): SearchBox => ({ south, north, west, east });
+
+  const holdsPole = south <= -90 || north >= 90;
+  if (holdsPole) return [between(-180, 180)];
+
+  // The meridians that touch the circle. A flat map would put them too close at high latitudes.
+  const halfWidth = arcsine(sine(north - centre.lat) / sine(90 - centre.lat));
+  const west = centre.lng - halfWidth;
+  const east = centre.lng + halfWidth;
+  if (west <= -180) return [between(west + 360, 180), between(-180, east)];
+  if (east >= 180) return [between(west, 180), between(-180, east - 360)];
+  return [between(west, east)];
 }
 
-/** No place in the box is farther than this. The farthest is the nearest to the antipode. */
-export function mostMetresTo(from: LatLng, box: SearchBox): number {
-  const antipode = { lat: -from.lat, lng: from.lng > 0 ? from.lng - 180 : from.lng + 180 };
-  return metresBetween(from, antipode) - leastMetresTo(antipode, box);
+function sine(degrees: number): number {
+  return Math.sin((degrees * Math.PI) / 180);
 }
 
-/** On a globe, the shortest way to a meridian meets it nearer the pole than it set out. */
-function nearestLatitudeOn(lng: number, from: LatLng): number {
-  const radians = Math.PI / 180;
-  const towardsPole = Math.sin(from.lat * radians);
-  const towardsMeridian = Math.cos(from.lat * radians) * Math.cos((lng - from.lng) * radians);
-  return Math.atan2(towardsPole, towardsMeridian) / radians;
+function arcsine(ratio: number): number {
+  return (Math.asin(Math.min(1, ratio)) * 180) / Math.PI;
 }

@@ -1,13 +1,14 @@
-import { type LatLng, leastMetresTo, metresBetween, mostMetresTo } from '@wayfellow/core';
+import { boxesAround, EARTH_RADIUS_M, type LatLng, type SearchBox } from '@wayfellow/core';
 import type { Sql } from '../lib/database';
 import { type Page, toPage } from '../lib/page';
 import type { NearbyGroup } from '../schemas/group.schema';
-import { GLOBE, homesUnlessCrowded, splitTile } from './group-tile.service';
 import { getGroups } from './group.service';
 
 const NEARBY_PAGE_SIZE = 20;
-/** Distances are rounded, so a group can seem to lie just outside its tile. */
-const MARGIN_M = 1;
+/** How far past the cursor we look, until a page is full. The last one reaches the antipodes. */
+const REACHES_M = [2.5, 12, 50, 200, 600, 1500, 3000, 6000, 20_100].map((km) => km * 1000);
+/** Distances are rounded, so a group can count as within a circle that it is just outside. */
+const BOX_MARGIN_M = 1;
 
 type GroupDistance = Pick<NearbyGroup, 'id' | 'distanceM'>;
 
@@ -20,7 +21,12 @@ export async function listNearbyGroups(
   from: LatLng,
   after = BEFORE_EVERY_GROUP,
 ): Promise<Page<NearbyGroup>> {
-  const nearest = await findNearest(sql, from, after, NEARBY_PAGE_SIZE + 1);
+  let nearest: GroupDistance[] = [];
+  for (const reachM of REACHES_M) {
+    nearest = await nearestWithin(sql, from, after.distanceM + reachM, after);
+    if (nearest.length > NEARBY_PAGE_SIZE) break;
+  }
+
   const page = toPage(nearest, (last) => `${last.distanceM}_${last.id}`, NEARBY_PAGE_SIZE);
   const ids = page.items.map(({ id }) => id);
   const groups = await getGroups(sql, userId, ids);
@@ -31,37 +37,43 @@ export async function listNearbyGroups(
   return { items, next: page.next };
 }
 
-/** Visits the nearest tiles first, and stops at one that is too far to improve on what it has. */
-async function findNearest(
+/** Reads the index alone. A box's corners are left out, since a nearer group may lie outside it. */
+function nearestWithin(
   sql: Sql,
   from: LatLng,
+  radiusM: number,
   after: GroupDistance,
-  count: number,
 ): Promise<GroupDistance[]> {
-  let nearest: GroupDistance[] = [];
-  const waiting = [{ tile: GLOBE, leastM: 0 }];
-
-  for (let next = waiting.shift(); next; next = waiting.shift()) {
-    const distanceToBeatM = nearest[count - 1]?.distanceM ?? Infinity;
-    if (next.leastM > distanceToBeatM + MARGIN_M) break;
-
-    const homes = await homesUnlessCrowded(sql, next.tile);
-    if (homes) {
-      const unlisted = homes
-        .map((home) => ({ id: home.id, distanceM: Math.round(metresBetween(from, home)) }))
-        .filter((group) => nearestFirst(group, after) > 0);
-      nearest = [...nearest, ...unlisted].sort(nearestFirst).slice(0, count);
-    } else {
-      const parts = (await splitTile(sql, next.tile))
-        .filter(({ box }) => mostMetresTo(from, box) >= after.distanceM - MARGIN_M)
-        .map((tile) => ({ tile, leastM: leastMetresTo(from, tile.box) }));
-      waiting.push(...parts);
-      waiting.sort((a, b) => a.leastM - b.leastM);
-    }
-  }
-  return nearest;
+  const boxes = boxesAround(from, radiusM + BOX_MARGIN_M);
+  const inBoxes = boxes.map(
+    () => '(home_band IN (?) AND home_lng BETWEEN ? AND ? AND home_lat BETWEEN ? AND ?)',
+  );
+  // The haversine is written out, since MySQL's ST_Distance_Sphere fails at longitude -180.
+  return sql.all<GroupDistance>(
+    `SELECT id, ROUND(2 * ? * ASIN(LEAST(1, SQRT(
+       POW(SIN(RADIANS(home_lat - ?) / 2), 2) +
+       COS(RADIANS(home_lat)) * COS(RADIANS(?)) * POW(SIN(RADIANS(home_lng - ?) / 2), 2)
+     )))) AS distanceM
+     FROM mover_groups FORCE INDEX (by_place)
+     WHERE visibility = 'public' AND (${inBoxes.join(' OR ')})
+     HAVING distanceM <= ? AND (distanceM, id) > (?, ?)
+     ORDER BY distanceM, id LIMIT ?`,
+    [
+      EARTH_RADIUS_M,
+      from.lat,
+      from.lat,
+      from.lng,
+      ...boxes.flatMap((box) => [bandsOf(box), box.west, box.east, box.south, box.north]),
+      radiusM,
+      after.distanceM,
+      after.id,
+      NEARBY_PAGE_SIZE + 1,
+    ],
+  );
 }
 
-function nearestFirst(a: GroupDistance, b: GroupDistance): number {
-  return a.distanceM - b.distanceM || a.id.localeCompare(b.id, 'en');
+/** Naming each band lets the index narrow by longitude too, which a range of latitudes wouldn't. */
+function bandsOf({ south, north }: SearchBox): number[] {
+  const first = Math.floor(south);
+  return Array.from({ length: Math.floor(north) - first + 1 }, (_, index) => first + index);
 }
