@@ -67,6 +67,17 @@ describe('racing', () => {
     expect(phone.state.spoken.filter((cue) => cue.includes('Harbour Dash'))).toHaveLength(1);
   });
 
+  test('the first batch after a relaunch can announce the line', async () => {
+    const { mover } = await racing();
+    mover.phone.set({ isLocked: true });
+    mover.phone.travel({ distanceM: 1995, seconds: 600 });
+
+    mover.relaunch();
+    mover.phone.travel({ distanceM: 13, seconds: 4 });
+
+    expect(mover.phone.state.spoken).toContainEqual(expect.stringContaining('Harbour Dash'));
+  });
+
   test('once the window has ended, there is no point in going on', async () => {
     const { event, mover, entered } = await racing();
     expect(canStillCount(entered(), mover.recording, event.liveEnd)).toBe(true);

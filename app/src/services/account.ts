@@ -1,6 +1,7 @@
 import type { Device } from '@/device/device';
 import { openAccountBase } from './account-base';
 import type { AccountBase } from './account-base';
+import { bestEffort } from './best-effort';
 import { createBlocks } from './blocks.service';
 import type { Blocks } from './blocks.service';
 import { createChats } from './chat/chat.service';
@@ -77,7 +78,7 @@ function addFeatures(base: AccountBase, user?: User): Account {
   const recorder = createRecorder(base, profile, sessions);
   const cues = createCues(base);
   const events = createEvents(base, socket);
-  cueTheLine(recorder, events.entered, cues);
+  bestEffort(() => cueTheLine(recorder, events.entered, cues));
 
   return {
     ...base,

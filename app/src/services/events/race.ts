@@ -39,12 +39,18 @@ export function judgeRecording(
 /** A virtual race has no finish line to see, and the phone may be in a pocket. */
 export function cueTheLine(recorder: Recorder, entered: EnteredEvents, cues: Cues): void {
   let wasShort = false;
-  recorder.onProgress(({ eventId, distanceM }) => {
+
+  function onProgress({ eventId, distanceM }: RecordingProgress): void {
     const event = entered.find(eventId);
     if (!event) return;
 
     const isShort = metresToGo(event, distanceM) > 0;
     if (wasShort && !isShort) cues.give(i18n.t('events:record.line', { name: event.name }));
     wasShort = isShort;
-  });
+  }
+
+  // The batch that crosses the line may be the first after a relaunch.
+  const { recording } = recorder.store.getState();
+  if (recording) onProgress(recording);
+  recorder.onProgress(onProgress);
 }
