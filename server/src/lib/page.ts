@@ -22,6 +22,10 @@ export interface InstantCursor {
   id: string;
 }
 
+/** Where a list's first page starts: oldest first, and newest first. */
+export const FROM_OLDEST: InstantCursor = { at: new Date(0), id: '' };
+export const FROM_NEWEST: InstantCursor = { at: new Date('9999-01-01'), id: '' };
+
 export function instantCursor(instant: string, id: string): string {
   return `${Date.parse(instant)}_${id}`;
 }

@@ -1,8 +1,7 @@
 import { createRoute } from '@hono/zod-openapi';
-import { idParams, pageOf } from '../schemas/common.schema';
+import { idAndUserParams, idParams, pageOf } from '../schemas/common.schema';
 import {
   disqualificationSchema,
-  entrantParams,
   entrantQuery,
   entrantSchema,
   eventDetailSchema,
@@ -51,7 +50,7 @@ export const entrantRoutes = createRouter()
       ...signedIn,
       method: 'put',
       path: '/events/{id}/entrants/{userId}/disqualification',
-      request: { params: entrantParams, body: jsonBody(disqualificationSchema) },
+      request: { params: idAndUserParams, body: jsonBody(disqualificationSchema) },
       responses: replies('The disqualified entrant', entrantSchema),
     }),
     async (c) => {
@@ -65,7 +64,7 @@ export const entrantRoutes = createRouter()
       ...signedIn,
       method: 'delete',
       path: '/events/{id}/entrants/{userId}/disqualification',
-      request: { params: entrantParams },
+      request: { params: idAndUserParams },
       responses: replies('The reinstated entrant', entrantSchema),
     }),
     async (c) => {

@@ -1,7 +1,13 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import { groupRoleSchema } from '@wayfellow/core';
-import { deletedSchema, idParams, numberCursorSchema, pageOf } from '../schemas/common.schema';
-import { groupSchema, memberParams, memberSchema } from '../schemas/group.schema';
+import {
+  deletedSchema,
+  idAndUserParams,
+  idParams,
+  numberCursorSchema,
+  pageOf,
+} from '../schemas/common.schema';
+import { groupSchema, memberSchema } from '../schemas/group.schema';
 import { joinPublicGroup } from '../services/join.service';
 import { leaveGroup, listMembers, removeMember, setMemberRole } from '../services/member.service';
 import { createRouter, jsonBody, replies, signedIn } from './router';
@@ -37,7 +43,7 @@ export const memberRoutes = createRouter()
       ...signedIn,
       method: 'patch',
       path: '/groups/{id}/members/{userId}',
-      request: { params: memberParams, body: jsonBody(z.object({ role: groupRoleSchema })) },
+      request: { params: idAndUserParams, body: jsonBody(z.object({ role: groupRoleSchema })) },
       responses: replies('The member in their new role', memberSchema),
     }),
     async (c) => {
@@ -51,7 +57,7 @@ export const memberRoutes = createRouter()
       ...signedIn,
       method: 'delete',
       path: '/groups/{id}/members/{userId}',
-      request: { params: memberParams },
+      request: { params: idAndUserParams },
       responses: replies('I have left, or the member is removed', deletedSchema),
     }),
     async (c) => {

@@ -11,6 +11,7 @@ function isInThisCentury(text: string): boolean {
 export const idSchema = z.guid().toLowerCase();
 
 export const idParams = z.object({ id: idSchema });
+export const idAndUserParams = idParams.extend({ userId: idSchema });
 
 export const instantSchema = z.iso
   .datetime({ offset: true })
@@ -30,6 +31,12 @@ export const numberCursorSchema = z
   .string()
   .regex(/^\d{1,15}$/, BAD_CURSOR)
   .transform(Number);
+
+/** A place in a list that is ordered by a whole number, and then by id. */
+export const numberAndIdCursorSchema = z
+  .string()
+  .transform((text) => text.split('_'))
+  .pipe(z.tuple([numberCursorSchema, idSchema], BAD_CURSOR));
 
 export function pageOf<Item>(item: z.ZodType<Item>): z.ZodType<Page<Item>> {
   return z.object({ items: z.array(item), next: z.string().nullable() });

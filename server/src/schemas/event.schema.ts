@@ -11,10 +11,9 @@ import {
 } from '@wayfellow/core';
 import {
   dateSchema,
-  idSchema,
   instantCursorSchema,
   instantSchema,
-  numberCursorSchema,
+  numberAndIdCursorSchema,
 } from './common.schema';
 
 export const eventDraftSchema = z.object({
@@ -79,8 +78,6 @@ export const eventDetailSchema = eventSchema.extend({
   attempts: z.array(attemptSchema).describe('My sessions in or near the window, newest first'),
 });
 
-export const entrantParams = z.object({ id: idSchema, userId: idSchema });
-
 export const entrantQuery = z.object({
   name: lineOfText('Name', 0, MAX_DISPLAY_NAME_LENGTH).default('').describe('A part of the name'),
   cursor: instantCursorSchema.optional(),
@@ -92,11 +89,10 @@ export const entrantSchema = registrationSchema
 
 export const disqualificationSchema = z.object({ reason: disqualificationReasonSchema });
 
-const boardCursorSchema = z
-  .string()
-  .transform((text) => text.split('_'))
-  .pipe(z.tuple([numberCursorSchema, idSchema]))
-  .transform(([resultSeconds, userId]) => ({ resultSeconds, userId }));
+const boardCursorSchema = numberAndIdCursorSchema.transform(([resultSeconds, userId]) => ({
+  resultSeconds,
+  userId,
+}));
 
 export const eventBoardQuery = z.object({ cursor: boardCursorSchema.optional() });
 

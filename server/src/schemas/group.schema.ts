@@ -6,7 +6,7 @@ import {
   latitudeSchema,
   longitudeSchema,
 } from '@wayfellow/core';
-import { idParams, idSchema, numberCursorSchema } from './common.schema';
+import { numberAndIdCursorSchema, numberCursorSchema } from './common.schema';
 
 const groupShape = {
   id: z.string(),
@@ -38,15 +38,8 @@ const degreesText = z.string().trim().min(1).transform(Number);
 export const nearbyQuery = z.object({
   lat: degreesText.pipe(latitudeSchema),
   lng: degreesText.pipe(longitudeSchema),
-  cursor: z
-    .string()
-    .transform((text) => text.split('_'))
-    .pipe(z.tuple([numberCursorSchema, idSchema]))
-    .transform(([distanceM, id]) => ({ distanceM, id }))
-    .optional(),
+  cursor: numberAndIdCursorSchema.transform(([distanceM, id]) => ({ distanceM, id })).optional(),
 });
-
-export const memberParams = idParams.extend({ userId: idSchema });
 
 export const memberSchema = z
   .object({

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { CODE_LIFETIME_MS, CODE_LOCK_MS, CODE_MAX_TRIES } from '@wayfellow/core';
+import { CODE_LENGTH, CODE_LIFETIME_MS, CODE_LOCK_MS, CODE_MAX_TRIES } from '@wayfellow/core';
 import { subDays } from 'date-fns/subDays';
 import type { Backend } from '../backend';
 import type { Transaction } from '../lib/database';
@@ -22,7 +22,7 @@ export async function issueCode(backend: Backend, contact: string): Promise<stri
   );
   if (lock) throw locked(lock.until.getTime() - clock.now());
 
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
+  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   await db.run(
     `INSERT INTO sign_in_codes (contact, code_hash, expires_at) VALUES (?, ?, ?)
      ON DUPLICATE KEY UPDATE code_hash = VALUES(code_hash), expires_at = VALUES(expires_at)`,

@@ -1,6 +1,6 @@
 import type { Backend } from '../backend';
 import type { Sql } from '../lib/database';
-import { type InstantCursor, instantCursor, type Page, PAGE_SIZE, toPage } from '../lib/page';
+import { FROM_OLDEST, instantCursor, type Page, PAGE_SIZE, toPage } from '../lib/page';
 import { notFound } from '../lib/refusal';
 import type { Entrant, EntrantQuery } from '../schemas/event.schema';
 import type { User } from '../schemas/user.schema';
@@ -12,8 +12,6 @@ const ENTRANTS = `
     result_seconds AS resultSeconds, result_distance_m AS resultDistanceM,
     disqualified_reason AS disqualifiedReason
   FROM registrations STRAIGHT_JOIN users ON users.id = user_id`;
-
-const BEFORE_EVERY_ENTRANT: InstantCursor = { at: new Date(0), id: '' };
 
 interface EntrantRow extends Omit<Entrant, 'registeredAt'> {
   registeredAt: Date;
@@ -40,7 +38,7 @@ export async function listEntrants(
   backend: Backend,
   user: User,
   eventId: string,
-  { name, cursor = BEFORE_EVERY_ENTRANT }: EntrantQuery,
+  { name, cursor = FROM_OLDEST }: EntrantQuery,
 ): Promise<Page<Entrant>> {
   await getManagedEvent(backend, user, eventId);
   const namePattern = `%${name.replace(/[\\%_]/g, '\\$&')}%`;

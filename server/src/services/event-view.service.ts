@@ -1,7 +1,7 @@
 import { PROVISIONAL_MS } from '@wayfellow/core';
 import type { Backend } from '../backend';
 import type { SqlValue } from '../lib/database';
-import { instantCursor, type Page, PAGE_SIZE, toPage } from '../lib/page';
+import { FROM_NEWEST, FROM_OLDEST, instantCursor, type Page, PAGE_SIZE, toPage } from '../lib/page';
 import { notFound } from '../lib/refusal';
 import type { EventDetail, EventListQuery, EventView } from '../schemas/event.schema';
 import type { User } from '../schemas/user.schema';
@@ -29,14 +29,14 @@ const SOONEST_FIRST = {
   pastCursor: 'live_start >= ? AND (live_start > ? OR events.id > ?)',
   orderBy: 'live_start, events.id',
   field: 'liveStart',
-  start: { at: new Date(0), id: '' },
+  start: FROM_OLDEST,
 } as const;
 
 const LATEST_FIRST = {
   pastCursor: 'live_end <= ? AND (live_end < ? OR events.id < ?)',
   orderBy: 'live_end DESC, events.id DESC',
   field: 'liveEnd',
-  start: { at: new Date('9999-01-01'), id: '' },
+  start: FROM_NEWEST,
 } as const;
 
 interface EventList {

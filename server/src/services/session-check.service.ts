@@ -5,6 +5,8 @@ import {
   MAX_SESSION_MS,
   type Measurement,
   measureTrack,
+  MIN_SESSION_M,
+  MIN_SESSION_SECONDS,
 } from '@wayfellow/core';
 import { millisecondsInDay } from 'date-fns/constants';
 import { Refusal } from '../lib/refusal';
@@ -31,7 +33,8 @@ export function measureUpload(upload: SessionUpload, now: number): Measurement {
   const measurement = measureTrack(upload.type, segments);
   // Only the phone knows how long it was paused, so here all of the time counts.
   if (!isLongEnough({ unpausedSeconds: elapsedMs / 1000, distanceM: measurement.distanceM })) {
-    throw new Refusal(422, 'too_short', 'A session needs at least 60 seconds and 50 metres.');
+    const message = `A session needs at least ${MIN_SESSION_SECONDS} seconds and ${MIN_SESSION_M} metres.`;
+    throw new Refusal(422, 'too_short', message);
   }
   return measurement;
 }

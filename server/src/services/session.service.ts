@@ -1,6 +1,6 @@
 import type { WireSegment } from '@wayfellow/core';
 import type { Sql } from '../lib/database';
-import { type InstantCursor, instantCursor, type Page, PAGE_SIZE, toPage } from '../lib/page';
+import { FROM_NEWEST, instantCursor, type Page, PAGE_SIZE, toPage } from '../lib/page';
 import { notFound } from '../lib/refusal';
 import type { Change } from '../schemas/change.schema';
 import type { Session } from '../schemas/session.schema';
@@ -11,8 +11,6 @@ const SESSION_COLUMNS = `
   weight_kg AS weightKg, route_id AS routeId, distance_m AS distanceM,
   moving_seconds AS movingSeconds, elev_gain_m AS elevGainM, calories,
   unranked_reason AS unrankedReason, best_efforts_json AS bestEfforts, thumbnail_json AS thumbnail`;
-
-const AFTER_EVERY_SESSION: InstantCursor = { at: new Date('9999-01-01'), id: '' };
 
 interface SessionRow extends Omit<Session, 'startedAt' | 'endedAt' | 'bestEfforts' | 'thumbnail'> {
   startedAt: Date;
@@ -63,7 +61,7 @@ export async function getTrack(sql: Sql, sessionId: string): Promise<WireSegment
 export async function listSessions(
   sql: Sql,
   userId: string,
-  before = AFTER_EVERY_SESSION,
+  before = FROM_NEWEST,
 ): Promise<Page<Session>> {
   const rows = await sql.all<SessionRow>(
     `SELECT ${SESSION_COLUMNS} FROM sessions FORCE INDEX (by_start)
