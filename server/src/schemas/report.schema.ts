@@ -6,6 +6,7 @@ import { clientIdSchema } from './message.schema';
 export const reportSchema = z
   .object({
     id: z.string(),
+    reporterId: z.string(),
     clientId: z.string().nullable(),
     targetType: z.enum(REPORT_TARGET_TYPES),
     targetId: z.string().nullable(),

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Backend } from '../backend';
 import type { Sql } from '../lib/database';
-import { type InstantCursor, instantCursor, type Page, PAGE_SIZE, toPage } from '../lib/page';
+import { FROM_NEWEST, instantCursor, type Page, PAGE_SIZE, toPage } from '../lib/page';
 import { notFound } from '../lib/refusal';
 import type { Report, ReportDraft } from '../schemas/report.schema';
 import { type RateLimit, spendTry } from './rate-limit.service';
@@ -15,25 +15,19 @@ const REPORTS_FROM_USER: RateLimit = {
 };
 
 const SELECT_MY_REPORTS = `
-  SELECT id, client_id AS clientId, target_type AS targetType, target_id AS targetId, text,
-    created_at AS createdAt, status
+  SELECT id, reporter_id AS reporterId, client_id AS clientId, target_type AS targetType,
+    target_id AS targetId, text, created_at AS createdAt, status
   FROM reports WHERE reporter_id = ?`;
 
-/** Each takes the target and the reporter, and finds a row if the reporter can see the target. */
-const FIND_VISIBLE = {
+/** Each is given the target and the reporter, and finds a row if the reporter may report it. */
+const FIND_TARGET = {
   message: `
     SELECT 1 FROM messages
     JOIN memberships ON memberships.group_id = messages.group_id
     JOIN users ON users.id = memberships.user_id
     WHERE messages.id = ? AND users.id = ? AND users.verified`,
-  user: `
-    SELECT 1 FROM users WHERE id = ? AND (
-      EXISTS (SELECT 1 FROM registrations WHERE user_id = users.id)
-      OR EXISTS (SELECT 1 FROM events WHERE organiser_id = users.id AND published)
-      OR EXISTS (
-        SELECT 1 FROM memberships AS theirs
-        JOIN memberships AS mine ON mine.group_id = theirs.group_id
-        WHERE theirs.user_id = users.id AND mine.user_id = ?))`,
+  // Anyone can be reported, or leaving the group would be a way out of it.
+  user: 'SELECT 1 FROM users WHERE id = ?',
   group: `
     SELECT 1 FROM mover_groups WHERE id = ?
       AND (visibility = 'public' OR id IN (SELECT group_id FROM memberships WHERE user_id = ?))`,
@@ -63,9 +57,9 @@ export async function fileReport(
     ]);
     if (existing) return toReport(existing);
 
-    const isVisible =
-      targetType === 'other' || (await tx.first(FIND_VISIBLE[targetType], [targetId, reporterId]));
-    if (!isVisible) throw notFound(targetType);
+    const isReportable =
+      targetType === 'other' || (await tx.first(FIND_TARGET[targetType], [targetId, reporterId]));
+    if (!isReportable) throw notFound(targetType);
 
     const id = randomUUID();
     const createdAt = new Date(backend.clock.now());
@@ -74,19 +68,28 @@ export async function fileReport(
        VALUES (?, ?, ?, ?, ?, ?, ?)`,
       [id, reporterId, clientId, targetType, targetId, text, createdAt],
     );
-    return toReport({ id, clientId, targetType, targetId, text, createdAt, status: 'open' });
+    return toReport({
+      id,
+      reporterId,
+      clientId,
+      targetType,
+      targetId,
+      text,
+      createdAt,
+      status: 'open',
+    });
   });
 }
 
 export async function listReports(
   sql: Sql,
   reporterId: string,
-  cursor?: InstantCursor,
+  cursor = FROM_NEWEST,
 ): Promise<Page<Report>> {
   const rows = await sql.all<ReportRow>(
-    `${SELECT_MY_REPORTS} ${cursor ? 'AND (created_at, id) < (?, ?)' : ''}
+    `${SELECT_MY_REPORTS} AND (created_at, id) < (?, ?)
      ORDER BY created_at DESC, id DESC LIMIT ${PAGE_SIZE + 1}`,
-    cursor ? [reporterId, cursor.at, cursor.id] : [reporterId],
+    [reporterId, cursor.at, cursor.id],
   );
   return toPage(rows.map(toReport), ({ createdAt, id }) => instantCursor(createdAt, id));
 }
