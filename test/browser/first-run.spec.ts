@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import mysql from 'mysql2/promise';
-import { test } from './dev-command';
+import { test } from './phones';
 
 async function storedSessionsOf(contact, databaseUrl) {
   const connection = await mysql.createConnection(databaseUrl);
@@ -13,17 +13,8 @@ async function storedSessionsOf(contact, databaseUrl) {
   return rows;
 }
 
-test('a newcomer signs up, saves a run offline, and it reaches MySQL', async ({ page, dev }) => {
-  const app = page.frameLocator('iframe');
-  const button = (name) => app.getByRole('button', { name, exact: true });
-  const field = (name) => app.getByRole('textbox', { name });
-  await page.goto(dev.previewUrl, { timeout: 0 });
-  await page.getByLabel('Moving').uncheck();
-
-  await button('Get started').click();
-  await field('Email address').fill('ada@example.com');
-  await button('Send code').click();
-  await field('6-digit code').fill(await page.getByLabel('Latest code').innerText());
+test('a newcomer signs up, saves a run offline, and it reaches MySQL', async ({ dev, phoneOf }) => {
+  const { page, app, button, field } = await phoneOf('ada@example.com');
   await field('Display name').fill('Ada');
   await button('Finish').click();
 
