@@ -44,13 +44,11 @@ export function selectMessagesFrom(
   return rows.map(({ json }) => JSON.parse(json));
 }
 
-/** SQLite finds a lone MIN or MAX in the index, but scans for the two together. */
+/** Each end is looked up in the index. For MIN and MAX together, SQLite would scan the chat. */
 export function selectStoredRange(database: AccountDatabase, groupId: string): SeqRange | null {
   return database.first(
-    `SELECT "from", "to"
-     FROM (SELECT MIN(seq) AS "from" FROM messages WHERE group_id = ?),
-       (SELECT MAX(seq) AS "to" FROM messages WHERE group_id = ?)
-     WHERE "to" IS NOT NULL`,
+    `SELECT (SELECT MIN(seq) FROM messages WHERE group_id = ?) AS "from", seq AS "to"
+     FROM messages WHERE group_id = ? ORDER BY seq DESC LIMIT 1`,
     [groupId, groupId],
   );
 }
