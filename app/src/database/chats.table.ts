@@ -22,6 +22,13 @@ export function deleteChat(database: AccountDatabase, groupId: string): void {
   database.run('DELETE FROM chats WHERE group_id = ?', [groupId]);
 }
 
+/** Forgets a chat's messages and marks, and keeps its draft. */
+export function resetChat(database: AccountDatabase, groupId: string): void {
+  const draft = selectDraft(database, groupId);
+  deleteChat(database, groupId);
+  database.run('INSERT INTO chats (group_id, draft) VALUES (?, ?)', [groupId, draft]);
+}
+
 export function selectChatIds(database: AccountDatabase): string[] {
   return database.all<{ id: string }>('SELECT group_id AS id FROM chats').map(({ id }) => id);
 }

@@ -5,6 +5,7 @@ import {
   deleteChat,
   markCaughtUpAsRead,
   putServerCount,
+  resetChat,
   selectChatIds,
   selectMarks,
 } from '@/database/chats.table';
@@ -36,13 +37,16 @@ export function createChatList({ api, database }: AccountBase, unsent: Unsent): 
   }
 
   async function pull(): Promise<void> {
-    // Read first, so that a group joined during the call isn't taken for one that I have left.
+    // Read first, since a group can be joined, or a message come, during the call.
     const storedIds = selectChatIds(database);
+    const heardUpTo = new Map(storedIds.map((id) => [id, selectMarks(database, id)?.lastSeq]));
     const { items: chats } = await parseResponse(api.chats.$get());
 
     database.write(CHATS, () => {
       storedIds.filter((id) => !chats.some(({ groupId }) => groupId === id)).forEach(drop);
       for (const chat of chats) {
+        // A server that was restored from a backup gives the later numbers out again.
+        if (chat.lastSeq < (heardUpTo.get(chat.groupId) ?? 0)) resetChat(database, chat.groupId);
         addChat(database, chat.groupId);
         putServerCount(database, chat);
       }

@@ -70,6 +70,8 @@ export function createChatWindow(
 
   function shownRange(): SeqRange | null {
     const stored = selectStoredRange(database, groupId);
+    // The chat was reset, and now ends before what was shown.
+    if (stored && stored.to < firstSeq) firstSeq = pageEndingAt(stored.to).from;
     return stored && { from: Math.max(stored.from, firstSeq), to: stored.to };
   }
 
@@ -106,11 +108,12 @@ export function createChatWindow(
 
   function read(): ChatContent {
     const blockedIds = new Set<string | null>(blocks.list().map(({ userId }) => userId));
-    const stored = selectMessagesFrom(database, groupId, firstSeq);
+    const from = shownRange()?.from ?? 1;
+    const stored = selectMessagesFrom(database, groupId, from);
     lastRead = replaceEqualDeep(lastRead, {
       messages: stored.filter(({ authorId }) => !blockedIds.has(authorId)),
       unsent: unsent.inChat(groupId),
-      hasOlder: (shownRange()?.from ?? 1) > 1,
+      hasOlder: from > 1,
       caughtUpSeq: selectMarks(database, groupId)?.caughtUpSeq ?? 0,
     });
     return lastRead;

@@ -7,9 +7,9 @@ import {
   selectUnreadCounts,
 } from '@/database/chats.table';
 import type { Message } from '@/database/messages.table';
-import { logFault } from '@/lib/log-fault';
 import type { AccountBase } from '../account-base';
 import { inBackground } from '../api/in-background';
+import { bestEffort } from '../best-effort';
 import type { Blocks } from '../blocks.service';
 import type { LiveSocket } from '../socket/socket.service';
 import { createChatList } from './chat-list';
@@ -81,18 +81,9 @@ export function createChats(base: AccountBase, socket: LiveSocket, blocks: Block
     retry: unsent.retry,
     discard: unsent.remove,
     draft: (groupId) => selectDraft(database, groupId),
-    saveDraft: (groupId, text) => unlessDiskIsFull(() => putDraft(database, groupId, text)),
-    markRead: (groupId) => unlessDiskIsFull(() => list.markRead(groupId)),
+    saveDraft: (groupId, text) => bestEffort(() => putDraft(database, groupId, text)),
+    markRead: (groupId) => bestEffort(() => list.markRead(groupId)),
     unreadCounts: () => selectUnreadCounts(database, base.id),
     refresh,
   };
-}
-
-/** For writes that nobody asked for. Their failure mustn't stop someone typing or reading. */
-function unlessDiskIsFull(write: () => void): void {
-  try {
-    write();
-  } catch (error) {
-    logFault(error);
-  }
 }
