@@ -1,6 +1,6 @@
 import type { Backend } from '../backend';
 import type { Sql } from '../lib/database';
-import { type InstantCursor, instantCursor, type Page, PAGE_SIZE, toPage } from '../lib/page';
+import { FROM_NEWEST, instantCursor, type Page, PAGE_SIZE, toPage } from '../lib/page';
 import { notFound, Refusal } from '../lib/refusal';
 import type { Block } from '../schemas/block.schema';
 
@@ -44,12 +44,12 @@ export async function unblockUser(sql: Sql, blockerId: string, userId: string): 
 export async function listBlocks(
   sql: Sql,
   blockerId: string,
-  cursor?: InstantCursor,
+  cursor = FROM_NEWEST,
 ): Promise<Page<Block>> {
   const rows = await sql.all<BlockRow>(
-    `${SELECT_MY_BLOCKS} ${cursor ? 'AND (blocked_at, blocked_id) < (?, ?)' : ''}
+    `${SELECT_MY_BLOCKS} AND (blocked_at, blocked_id) < (?, ?)
      ORDER BY blocked_at DESC, blocked_id DESC LIMIT ${PAGE_SIZE + 1}`,
-    cursor ? [blockerId, cursor.at, cursor.id] : [blockerId],
+    [blockerId, cursor.at, cursor.id],
   );
   return toPage(rows.map(toBlock), ({ blockedAt, userId }) => instantCursor(blockedAt, userId));
 }
