@@ -38,3 +38,13 @@ textarea {
   width: auto !important;
   height: auto !important;
 }
+
+/* react-native-web ignores a switch's thumbColor while it is on, and paints it teal. */
+:has(> input[role='switch']) > [style*='rgb(0, 150, 136)'] {
+  background-color: var(--accent-foreground) !important;
+}
+
+/* heroui-native reads this as hex, which is what a phone makes of color-mix() and a browser doesn't. */
+:root {
+  --color-default-hover: var(--border);
+}

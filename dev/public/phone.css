@@ -24,7 +24,7 @@ body {
   flex: none;
   width: var(--screen-width);
   height: var(--screen-height);
-  overflow: hidden;
+  overflow: clip;
   border-radius: var(--inset-bottom, 34px);
   background: Canvas;
   box-shadow:
