@@ -1,12 +1,18 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView } from 'react-native';
 import { FixedPage } from './FixedPage';
 import { PAGE_CONTENT, type PageProps } from './page';
 
-export function ScrollPage({ children, footer }: PageProps): ReactNode {
+interface ScrollPageProps extends PageProps {
+  ref?: Ref<ScrollView>;
+}
+
+export function ScrollPage({ children, footer, ref }: ScrollPageProps): ReactNode {
   return (
     <FixedPage footer={footer}>
-      <ScrollView contentContainerStyle={PAGE_CONTENT}>{children}</ScrollView>
+      <ScrollView ref={ref} contentContainerStyle={PAGE_CONTENT}>
+        {children}
+      </ScrollView>
     </FixedPage>
   );
 }

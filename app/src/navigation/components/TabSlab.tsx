@@ -15,13 +15,21 @@ import { tabs, type Tab } from '../tabs';
 
 export function TabSlab({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const unreadTotal = useUnreadTotal();
+
+  function open({ name }: Tab): void {
+    // The tab that is open already hears this, and scrolls to its top.
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name, undefined, { merge: true });
+  }
+
   const buttons = tabs.map((tab, index) => (
     <TabButton
       key={tab.name}
       tab={tab}
       unread={tab.name === 'Groups' ? unreadTotal : 0}
       isSelected={index === state.index}
-      onPress={() => navigation.navigate(tab.name, undefined, { merge: true })}
+      onPress={() => open(tab)}
     />
   ));
   const middle = Math.ceil(buttons.length / 2);

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { ACTIVITY_TYPES } from '@wayfellow/core';
 import History from 'lucide-react-native/icons/history';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ACTIVITY_ICONS } from '@/components/activity-icons';
@@ -32,6 +32,8 @@ export function HistoryScreen(): ReactNode {
   const [isRefreshing, setIsRefreshing] = useState(false);
   const type = filter === 'all' ? null : filter;
   const { sessions, loadMore } = useSessionPages(type);
+  const list = useRef<FlashListRef<SavedSession>>(null);
+  useScrollToTop(list);
 
   async function refresh(): Promise<void> {
     setIsRefreshing(true);
@@ -72,6 +74,7 @@ export function HistoryScreen(): ReactNode {
   return (
     <FixedPage>
       <FlashList
+        ref={list}
         data={sessions}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => <DatedRow session={item} above={sessions[index - 1]} />}

@@ -15,12 +15,14 @@ import { RecentSessions } from './components/RecentSessions';
 import { RunningSessionCard } from './components/RunningSessionCard';
 import { StartButton } from './components/StartButton';
 import { WeekCard } from './components/WeekCard';
+import { useHomeScroll } from './hooks/useHomeScroll';
 
 /** Each card reads its own data, and draws nothing when it has nothing to say. */
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation('home');
+  const page = useHomeScroll();
   return (
-    <ScrollPage>
+    <ScrollPage ref={page}>
       <SignInAgainNotice />
       <OfflineNotice message={t('offline')} />
       <RunningSessionCard />
