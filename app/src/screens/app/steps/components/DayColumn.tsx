@@ -1,14 +1,13 @@
 import { meetsStepGoal } from '@wayfellow/core';
 import { parseISO } from 'date-fns/parseISO';
-import Flame from 'lucide-react-native/icons/flame';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon } from '@/components/Icon';
 import { ProgressArc } from '@/components/ProgressArc';
 import { LIMITED_TEXT_SCALE, Text } from '@/components/Text';
 import { useFormat } from '@/lib/useFormat';
 import type { RecentDay } from '@/services/habits/step-days.service';
+import { StreakFlame } from './StreakFlame';
 
 /** A day's steps against its goal, with a flame if steps or a session made it count. */
 export function DayColumn({ day, isToday }: { day: RecentDay; isToday: boolean }): ReactNode {
@@ -37,7 +36,7 @@ export function DayColumn({ day, isToday }: { day: RecentDay; isToday: boolean }
         strokeWidth={3.5}
         tone={meetsStepGoal(day) ? 'success' : 'accent'}
       >
-        {countsForStreak && <Icon icon={Flame} size={15} tone="warning" isFilled />}
+        {countsForStreak && <StreakFlame size={16} />}
       </ProgressArc>
       <Text
         variant="caption"

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { StreakFlame } from './StreakFlame';
 
 interface StreakLineProps {
   streak: Streak;
@@ -22,7 +23,11 @@ export function StreakLine({
     <View className="gap-1">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <View className="shrink flex-row items-center gap-1.5">
-          <Icon icon={Flame} tone={hasStreak ? 'warning' : 'muted'} isFilled={todayCounts} />
+          {todayCounts ? (
+            <StreakFlame size={20} />
+          ) : (
+            <Icon icon={Flame} tone={hasStreak ? 'warning' : 'muted'} />
+          )}
           <Text variant="strong" className="shrink">
             {hasStreak ? t('streak.current', { count: current }) : t('streak.none')}
           </Text>
