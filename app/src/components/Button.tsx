@@ -3,6 +3,7 @@ import { Button as HeroButton } from 'heroui-native/button';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { useIsCramped } from '@/lib/useIsCramped';
 import type { Action } from './action';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -15,6 +16,9 @@ const VARIANTS = {
   danger: { fill: 'danger', tone: 'onFill' },
   dangerSoft: { fill: 'danger-soft', tone: 'danger' },
 } as const;
+
+/** A footer's buttons don't scroll, so larger labels would leave a small phone no page. */
+const MAX_LABEL_SCALE = 1.5;
 
 interface ButtonProps extends Action {
   variant?: keyof typeof VARIANTS;
@@ -38,6 +42,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const { fill, tone } = VARIANTS[variant];
   const spinnerColor = useToneColor(tone);
+  const isCramped = useIsCramped();
   return (
     <HeroButton
       variant={fill}
@@ -48,8 +53,13 @@ export function Button({
       className={clsx('h-auto py-2', size === 'lg' ? 'min-h-14' : 'min-h-12', className)}
     >
       {isBusy && <ActivityIndicator aria-hidden color={spinnerColor} />}
-      {!isBusy && icon && <Icon icon={icon} tone={tone} />}
-      <Text variant="strong" tone={tone} className="shrink text-center">
+      {!isBusy && !isCramped && icon && <Icon icon={icon} tone={tone} />}
+      <Text
+        variant="strong"
+        tone={tone}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        className="shrink text-center"
+      >
         {label}
       </Text>
     </HeroButton>

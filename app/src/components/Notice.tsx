@@ -6,6 +6,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsCramped } from '@/lib/useIsCramped';
 import type { Action } from './action';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -35,10 +36,11 @@ export function Notice({
   message,
   action,
 }: NoticeProps): ReactNode {
+  const isCramped = useIsCramped();
   return (
-    <View className={clsx('flex-row gap-3 rounded-3xl p-4', TINT_CLASSES[tone])}>
+    <View className={clsx('gap-3 rounded-3xl p-4', !isCramped && 'flex-row', TINT_CLASSES[tone])}>
       <Icon icon={icon} tone={tone} />
-      <View className="flex-1 items-start gap-2">
+      <View className={clsx('items-start gap-2', !isCramped && 'flex-1')}>
         <View accessible role="alert" aria-live="polite" className="w-full gap-0.5">
           {title !== undefined && <Text className="font-semibold text-sm">{title}</Text>}
           <Text className="text-sm">{message}</Text>

@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useIsCramped } from '@/lib/useIsCramped';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import type { Tone } from './tone';
@@ -15,6 +16,7 @@ interface RowProps {
   icon?: LucideIcon;
   /** In place of an icon: an avatar or a thumbnail. */
   leading?: ReactNode;
+  /** Beside the title, or under it when the two don't fit one line. */
   value?: string;
   /** In place of a tappable row's chevron: a switch, a tag, or null for nothing. */
   trailing?: ReactNode;
@@ -32,20 +34,24 @@ export function Row({
   onPress,
   trailing = onPress && <Icon icon={ChevronRight} tone="muted" />,
 }: RowProps): ReactNode {
+  const isCramped = useIsCramped();
   const content = (
     <>
-      {icon ? <Icon icon={icon} tone={tone} /> : leading}
+      {icon && !isCramped && <Icon icon={icon} tone={tone} />}
+      {leading}
       <View className="flex-1">
-        <Text tone={tone} className="font-medium">
-          {title}
-        </Text>
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          <Text tone={tone} className="shrink font-medium">
+            {title}
+          </Text>
+          {value !== undefined && (
+            <Text tone="muted" className="shrink">
+              {value}
+            </Text>
+          )}
+        </View>
         {detail !== undefined && <Text variant="detail">{detail}</Text>}
       </View>
-      {value !== undefined && (
-        <Text tone="muted" className="max-w-1/2 text-right">
-          {value}
-        </Text>
-      )}
       {trailing}
     </>
   );

@@ -11,8 +11,8 @@ interface SectionTitleProps {
 
 export function SectionTitle({ title, action }: SectionTitleProps): ReactNode {
   return (
-    <View className="mt-2 flex-row items-center gap-3 px-1">
-      <Text variant="section" role="heading" className="flex-1">
+    <View className="mt-2 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2 px-1">
+      <Text variant="section" role="heading" className="shrink">
         {title}
       </Text>
       {action && <TextButton {...action} />}

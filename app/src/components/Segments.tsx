@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import type { ChoiceProps } from './choice';
-import { Text } from './Text';
+import { LIMITED_TEXT_SCALE, Text } from './Text';
 
 /** Segmented tabs. They fill the width, and scroll sideways when their labels need more. */
 export function Segments<Value extends string>({
@@ -33,7 +33,11 @@ export function Segments<Value extends string>({
                 isSelected && 'bg-segment shadow-surface',
               )}
             >
-              <Text tone={isSelected ? 'default' : 'muted'} className="font-semibold text-sm">
+              <Text
+                tone={isSelected ? 'default' : 'muted'}
+                maxFontSizeMultiplier={LIMITED_TEXT_SCALE}
+                className="font-semibold text-sm"
+              >
                 {option.label}
               </Text>
             </Pressable>

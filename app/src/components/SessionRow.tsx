@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import type { SavedSession } from '@/database/sessions.table';
 import { useFormat } from '@/lib/useFormat';
+import { useIsCramped } from '@/lib/useIsCramped';
 import { useSessionName } from '@/lib/useSessionName';
 import { useAccount } from '@/stores/account.store';
 import { ACTIVITY_ICONS } from './activity-icons';
@@ -21,6 +22,7 @@ export function SessionRow({ session }: { session: SavedSession }): ReactNode {
   const { sessions } = useAccount();
   const format = useFormat();
 
+  const isCramped = useIsCramped();
   const name = useSessionName(session);
   const when = format.dayAndTime(session.startedAt);
   const distance = format.distance(session.distanceM);
@@ -45,7 +47,7 @@ export function SessionRow({ session }: { session: SavedSession }): ReactNode {
         className="flex-row items-center gap-3 p-3 active:opacity-60"
         onPress={() => navigation.navigate('SessionDetail', { id: session.id })}
       >
-        <TrackThumbnail polylines={session.thumbnail} />
+        {!isCramped && <TrackThumbnail polylines={session.thumbnail} />}
         <View className="flex-1 gap-0.5">
           <View className="flex-row items-center gap-1.5">
             <Icon icon={ACTIVITY_ICONS[session.type]} size={14} tone="muted" />

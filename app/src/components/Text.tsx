@@ -28,16 +28,30 @@ const TONE_CLASSES: Record<Tone, string> = {
 /** Type that is large already, or that sits in a bar, grows less with the phone's text size. */
 export const LIMITED_TEXT_SCALE = 1.3;
 
+type Variant = keyof typeof VARIANT_CLASSES;
+
+/** Text grows to twice its size. Headings grow less, so that they keep their order and fit a line. */
+const MAX_SCALES: Record<Variant, number> = {
+  hero: LIMITED_TEXT_SCALE,
+  title: LIMITED_TEXT_SCALE,
+  section: 1.7,
+  cardTitle: 1.8,
+  strong: 2,
+  body: 2,
+  detail: 2,
+  caption: 2,
+  label: 2,
+};
+
 interface TextProps extends NativeTextProps {
-  variant?: keyof typeof VARIANT_CLASSES;
+  variant?: Variant;
   tone?: Tone;
 }
 
 export function Text({ variant = 'body', tone, className, ...props }: TextProps): ReactNode {
-  const isLarge = variant === 'hero' || variant === 'title';
   return (
     <NativeText
-      maxFontSizeMultiplier={isLarge ? LIMITED_TEXT_SCALE : undefined}
+      maxFontSizeMultiplier={MAX_SCALES[variant]}
       className={cn(
         'text-foreground',
         VARIANT_CLASSES[variant],

@@ -3,7 +3,6 @@ import {
   MAX_SESSION_MS,
   MIN_SESSION_M,
   MIN_SESSION_SECONDS,
-  sessionTitleSchema,
   summariseSession,
 } from '@wayfellow/core';
 import { millisecondsToHours } from 'date-fns/millisecondsToHours';

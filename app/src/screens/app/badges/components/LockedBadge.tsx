@@ -1,8 +1,10 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ProgressPill } from '@/components/ProgressPill';
 import { Text } from '@/components/Text';
+import { useIsCramped } from '@/lib/useIsCramped';
 import type { UserBadge } from '@/services/habits/badges.service';
 import { useBadgeWords } from '../hooks/useBadgeWords';
 import { BadgeArt } from './BadgeArt';
@@ -10,12 +12,13 @@ import { BadgeArt } from './BadgeArt';
 export function LockedBadge({ badge, artSize }: { badge: UserBadge; artSize: number }): ReactNode {
   const { t } = useTranslation('habits');
   const { rule, toGo } = useBadgeWords(badge);
+  const isCramped = useIsCramped();
   const { title, progress, target } = badge;
 
   return (
-    <View className="flex-row items-center gap-4 p-4">
+    <View className={clsx('gap-4 p-4', !isCramped && 'flex-row items-center')}>
       <BadgeArt badge={badge} size={artSize} />
-      <View className="flex-1 gap-1.5">
+      <View className={clsx('gap-1.5', !isCramped && 'flex-1')}>
         <View accessible>
           <Text variant="strong">{title}</Text>
           <Text variant="detail">{rule}</Text>

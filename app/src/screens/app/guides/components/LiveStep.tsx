@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
-import { Text } from '@/components/Text';
+import { LIMITED_TEXT_SCALE, Text } from '@/components/Text';
 import { useIsTallPhone } from '@/lib/useIsTallPhone';
 import type { Recording } from '@/services/recorder/recording';
 import { useAccount } from '@/stores/account.store';
@@ -31,7 +31,11 @@ export function LiveStep({ recording }: { recording: Recording }): ReactNode {
     <View className="gap-1 rounded-3xl border-2 border-accent/40 bg-surface px-3 py-2">
       <View className="flex-row items-center gap-3">
         <StepClock position={position} size={isTall ? 88 : 72} />
-        <Text variant={isTall ? 'cardTitle' : 'strong'} className="flex-1 leading-tight">
+        <Text
+          variant={isTall ? 'cardTitle' : 'strong'}
+          maxFontSizeMultiplier={LIMITED_TEXT_SCALE}
+          className="flex-1 leading-tight"
+        >
           {step.label}
         </Text>
         <IconButton
@@ -41,10 +45,15 @@ export function LiveStep({ recording }: { recording: Recording }): ReactNode {
         />
       </View>
       <View className="flex-row gap-3 px-1">
-        <Text variant="detail" numberOfLines={1} className="flex-1">
+        <Text
+          variant="detail"
+          numberOfLines={1}
+          maxFontSizeMultiplier={LIMITED_TEXT_SCALE}
+          className="flex-1"
+        >
           {next ? t('live.next', { label: next.label }) : t('live.last')}
         </Text>
-        <Text variant="detail" className="tabular-nums">
+        <Text variant="detail" maxFontSizeMultiplier={LIMITED_TEXT_SCALE} className="tabular-nums">
           {t('live.step', { number: position.index + 1, total: steps.length })}
         </Text>
       </View>

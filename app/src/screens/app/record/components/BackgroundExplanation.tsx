@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { Text } from '@/components/Text';
+import { LIMITED_TEXT_SCALE, Text } from '@/components/Text';
 import { ScrollPage } from '@/layouts/ScrollPage';
 
 interface BackgroundExplanationProps {
@@ -18,7 +18,11 @@ export function BackgroundExplanation({ isBusy, onAnswer }: BackgroundExplanatio
     <ScrollPage
       footer={
         <>
-          <Text variant="detail" className="pb-1 text-center">
+          <Text
+            variant="detail"
+            maxFontSizeMultiplier={LIMITED_TEXT_SCALE}
+            className="pb-1 text-center"
+          >
             {t('background.howTo')}
           </Text>
           <Button
