@@ -33,6 +33,12 @@ function nearestToHomeM(polylines) {
   return Math.min(...polylines.flatMap(decodeLine).map((point) => metresBetween(HOME, point)));
 }
 
+test('a shared route names its owner', async () => {
+  const { ana, ben, path, share } = await savedLoop();
+  await share();
+  expect((await ben.get(path)).body.ownerId).toBe(ana.id);
+});
+
 test('others get a 5 km loop from home cut 200 to 400 m from its ends', async () => {
   const { ben, path, share } = await savedLoop();
   const { route } = await share();

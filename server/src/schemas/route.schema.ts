@@ -5,6 +5,7 @@ import { idSchema } from './common.schema';
 export const routeSchema = z
   .object({
     id: z.string(),
+    ownerId: z.string(),
     name: z.string(),
     polyline: z.string(),
     distanceM: z.number(),

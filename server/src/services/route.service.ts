@@ -12,8 +12,8 @@ import {
 } from './revision.service';
 import { lockUser } from './user.service';
 
-const ROUTE_COLUMNS = `id, name, polyline, distance_m AS distanceM, created_at AS createdAt,
-  source_session_id AS sourceSessionId`;
+const ROUTE_COLUMNS = `id, owner_id AS ownerId, name, polyline, distance_m AS distanceM,
+  created_at AS createdAt, source_session_id AS sourceSessionId`;
 
 interface RouteRow extends Omit<Route, 'createdAt'> {
   createdAt: Date;

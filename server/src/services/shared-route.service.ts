@@ -85,12 +85,12 @@ async function insertTrimmed(tx: Transaction, route: Route): Promise<void> {
   );
 }
 
-function wholeView({ id, name, createdAt, distanceM, polyline }: Route): RouteView {
-  return { id, name, createdAt, distanceM, polyline, pieces: [polyline], whole: true };
+function wholeView({ id, ownerId, name, createdAt, distanceM, polyline }: Route): RouteView {
+  return { id, ownerId, name, createdAt, distanceM, polyline, pieces: [polyline], whole: true };
 }
 
 /** It leaves out the whole distance too, which would tell how far the ends lie from the cuts. */
-async function trimmedView(sql: Sql, { id, name, createdAt }: Route): Promise<RouteView> {
+async function trimmedView(sql: Sql, { id, ownerId, name, createdAt }: Route): Promise<RouteView> {
   const row = await sql.first<{ distanceM: number; piecesJson: string }>(
     'SELECT distance_m AS distanceM, pieces_json AS piecesJson FROM trimmed_routes WHERE route_id = ?',
     [id],
@@ -99,6 +99,7 @@ async function trimmedView(sql: Sql, { id, name, createdAt }: Route): Promise<Ro
   const pieces: string[] = JSON.parse(row.piecesJson);
   return {
     id,
+    ownerId,
     name,
     createdAt,
     distanceM: row.distanceM,
