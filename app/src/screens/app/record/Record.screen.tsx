@@ -1,3 +1,4 @@
+import { MAX_GUIDE_POINTS } from '@wayfellow/core';
 import { useEffect, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { MapCard } from '@/components/MapCard';
@@ -17,7 +18,7 @@ import { RecordWarnings } from './components/RecordWarnings';
 /** Going back leaves the recording running. */
 export function RecordScreen({ navigation }: ScreenProps<'Record'>): ReactNode {
   const recording = useRecording();
-  const guide = useRouteLines(recording?.routeId ?? null);
+  const guide = useRouteLines(recording?.routeId ?? null, MAX_GUIDE_POINTS);
   const isTall = useIsTallPhone();
   const isFinished = recording?.state === 'finished';
 
