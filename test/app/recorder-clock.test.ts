@@ -31,6 +31,18 @@ describe.each([
     expectBothLegsSaved(mover);
   });
 
+  test('putting it right again adds no time', async () => {
+    const { mover, phone, setClockBack } = await afterOneLeg();
+    const halfLeg = { distanceM: LEG.distanceM / 2, seconds: LEG.seconds / 2 };
+    setClockBack();
+    phone.travel(halfLeg);
+
+    phone.clock.advance(setBackMs);
+    phone.travel(halfLeg);
+
+    expectBothLegsSaved(mover);
+  });
+
   test('a paused run resumes', async () => {
     const { mover, phone, setClockBack } = await afterOneLeg();
     mover.recorder.pause();

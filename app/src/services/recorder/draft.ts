@@ -4,7 +4,7 @@ import type { AccountDatabase } from '@/database/account-database';
 import { documentNamed } from '@/database/documents.table';
 import { deleteFixes, insertFixes, selectFixes } from '@/database/track-points.table';
 import { logFault } from '@/lib/log-fault';
-import { allowForSetBack, inRecordingTime } from './clock-lag';
+import { allowForSetBack, dropNeedlessLag, inRecordingTime } from './clock-lag';
 import type { Aim } from './recording';
 import { stretchAt } from './timeline';
 import type { Timeline } from './timeline';
@@ -76,8 +76,10 @@ export class Draft {
   checkClock(phoneNow: number, newFixes: Fix[] = []): void {
     const mayHaveBeenSetBack = this.lastPhoneNow === null || phoneNow < this.lastPhoneNow;
     this.lastPhoneNow = phoneNow;
-    if (!mayHaveBeenSetBack) return;
-    this.timeline = allowForSetBack(this.timeline, this.lastFixAt, phoneNow, newFixes);
+    this.timeline = dropNeedlessLag(this.timeline, this.lastFixAt, phoneNow);
+    if (mayHaveBeenSetBack) {
+      this.timeline = allowForSetBack(this.timeline, this.lastFixAt, phoneNow, newFixes);
+    }
   }
 
   addFixes(batch: Fix[], phoneNow: number): void {
