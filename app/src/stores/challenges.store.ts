@@ -14,6 +14,7 @@ import { useEffect, useEffectEvent } from 'react';
 import type { RecordKey } from '@/database/outbox.table';
 import { logFault } from '@/lib/log-fault';
 import type { ApiClient } from '@/services/api/api-client';
+import { BY_CURSOR, findListed } from '@/services/api/paging';
 import type { FrameData } from '@/services/socket/frames';
 import { useAccount } from './account.store';
 import { useRefetchOn } from './socket.store';
@@ -25,13 +26,8 @@ export type ChallengeBoard = InferResponseType<Calls[':id']['progress']['$get'],
 export type Participant = ChallengeBoard['items'][number];
 
 const LISTS = ['challenges', 'list'];
-const FIRST_PAGE: { cursor?: string } = {};
 
 const keyOf = (id: string): QueryKey => ['challenges', 'one', id];
-
-function pageAfter({ next }: { next: string | null }): typeof FIRST_PAGE | null {
-  return next === null ? null : { cursor: next };
-}
 
 /** One group's challenges or, without a group, all that I take part in. */
 export function useChallengePages(
@@ -44,14 +40,13 @@ export function useChallengePages(
 
   return useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam }): Promise<ChallengePage> => {
-      const query = { show, ...pageParam };
+    queryFn: ({ pageParam: cursor }): Promise<ChallengePage> => {
+      const query = { show, cursor };
       return groupId === undefined
         ? parseResponse(api.challenges.$get({ query }))
         : parseResponse(api.groups[':id'].challenges.$get({ param: { id: groupId }, query }));
     },
-    initialPageParam: FIRST_PAGE,
-    getNextPageParam: pageAfter,
+    ...BY_CURSOR,
   });
 }
 
@@ -63,7 +58,7 @@ export function useChallenge(id: string): UseQueryResult<Challenge> {
   return useQuery({
     queryKey: keyOf(id),
     queryFn: () => parseResponse(api.challenges[':id'].$get({ param: { id } })),
-    initialData: () => findListed(queryClient, id),
+    initialData: () => findListed<Challenge>(queryClient, { queryKey: LISTS, type: 'active' }, id),
   });
 }
 
@@ -76,10 +71,9 @@ export function useChallengeBoard(
 
   return useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam }) =>
-      parseResponse(api.challenges[':id'].progress.$get({ param: { id }, query: pageParam })),
-    initialPageParam: FIRST_PAGE,
-    getNextPageParam: pageAfter,
+    queryFn: ({ pageParam: cursor }) =>
+      parseResponse(api.challenges[':id'].progress.$get({ param: { id }, query: { cursor } })),
+    ...BY_CURSOR,
   });
 }
 
@@ -116,12 +110,4 @@ function useLiveProgress(
 function keep(queryClient: QueryClient, challenge: Challenge): void {
   queryClient.setQueryData(keyOf(challenge.id), challenge);
   queryClient.invalidateQueries({ queryKey: LISTS }).catch(logFault);
-}
-
-function findListed(queryClient: QueryClient, id: string): Challenge | undefined {
-  return queryClient
-    .getQueriesData<InfiniteData<ChallengePage>>({ queryKey: LISTS, type: 'active' })
-    .flatMap(([, list]) => list?.pages ?? [])
-    .flatMap(({ items }) => items)
-    .find((challenge) => challenge.id === id);
 }

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import type { InfiniteData, QueryClient, UseQueryResult } from '@tanstack/react-query';
+import type { QueryClient, UseQueryResult } from '@tanstack/react-query';
 import { eventStateAt } from '@wayfellow/core';
 import type { EventState } from '@wayfellow/core';
 import type { Page } from '@wayfellow/server/lib/page';
@@ -15,7 +15,7 @@ import { parseResponse } from 'hono/client';
 import { useCallback, useEffect, useSyncExternalStore } from 'react';
 import type { Unsubscribe } from '@/device/device';
 import { isApiFailure } from '@/services/api/api-error';
-import { BY_CURSOR } from '@/services/api/paging';
+import { BY_CURSOR, findListed } from '@/services/api/paging';
 import { eventKeys } from '@/services/events/query-keys';
 import { useAccount } from './account.store';
 import type { PagesQuery } from './groups.store';
@@ -52,7 +52,7 @@ export function useEvent(id: string): EventQuery {
   useFocusEffect(useCallback(() => events.watch(id), [events, id]));
 
   const isGone = isApiFailure(error, 'refused');
-  const event = isGone ? undefined : (data ?? findListed(queryClient, id));
+  const event = isGone ? undefined : (data ?? detailFromList(queryClient, id));
   return { data: event, error, isFetching, refetch };
 }
 
@@ -109,10 +109,7 @@ function everySecond(onTick: () => void): Unsubscribe {
   return () => clearInterval(timer);
 }
 
-function findListed(queryClient: QueryClient, id: string): EventDetail | undefined {
-  const listed = queryClient
-    .getQueriesData<InfiniteData<Page<EventView>>>({ queryKey: eventKeys.lists, type: 'active' })
-    .flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? [])
-    .find((event) => event.id === id);
-  return listed && { ...listed, attempts: [] };
+function detailFromList(queryClient: QueryClient, id: string): EventDetail | undefined {
+  const row = findListed<EventView>(queryClient, { queryKey: eventKeys.lists, type: 'active' }, id);
+  return row && { ...row, attempts: [] };
 }
