@@ -27,7 +27,15 @@ export function createEventWatch(
     socket.send({ type: 'event.watch', data: { eventId } });
   }
 
-  socket.on('event.leaderboard', ({ eventId }) => void refetchInTurn(eventId));
+  function declineHints(eventId: string): void {
+    socket.send({ type: 'event.unwatch', data: { eventId } });
+  }
+
+  // Hints about the mover's own events come unasked, and a busy board sends one a second.
+  socket.on('event.leaderboard', ({ eventId }) => {
+    if (watched.includes(eventId)) void refetchInTurn(eventId);
+    else declineHints(eventId);
+  });
   socket.onReady(() => watched.forEach(askForHints));
 
   return (eventId) => {
@@ -39,7 +47,7 @@ export function createEventWatch(
 
     return () => {
       watched.splice(watched.indexOf(eventId), 1);
-      if (!watched.includes(eventId)) socket.send({ type: 'event.unwatch', data: { eventId } });
+      if (!watched.includes(eventId)) declineHints(eventId);
     };
   };
 }
