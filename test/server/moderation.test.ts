@@ -55,6 +55,21 @@ describe('blocks', () => {
     expect((await ana.put(`/blocks/${ana.id}`)).body.error.code).toBe('self_block');
   });
 
+  test('someone whose account goes just as they are blocked is not found', async () => {
+    const { ana, ben } = await chatOfTwo(server);
+    const waitingBlocks = () =>
+      server.db.all(
+        "SELECT 1 FROM information_schema.processlist WHERE db = DATABASE() AND info LIKE 'INSERT % blocks %'",
+      );
+    let reply;
+    await server.db.transaction(async (tx) => {
+      await tx.run('DELETE FROM users WHERE id = ?', [ben.id]);
+      reply = ana.put(`/blocks/${ben.id}`);
+      await expect.poll(waitingBlocks).toHaveLength(1);
+    });
+    expect((await reply).status).toBe(404);
+  });
+
   test("an unknown user can't be blocked", async () => {
     expect((await (await server.signUp()).put(`/blocks/${randomUUID()}`)).status).toBe(404);
   });

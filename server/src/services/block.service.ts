@@ -24,11 +24,10 @@ export async function blockUser(
   userId: string,
 ): Promise<Block> {
   if (blockerId === userId) throw new Refusal(400, 'self_block', "You can't block yourself.");
-  await db.run(
-    `INSERT INTO blocks (blocker_id, blocked_id, blocked_at) SELECT ?, id, ? FROM users WHERE id = ?
-     ON DUPLICATE KEY UPDATE blocked_at = blocked_at`,
-    [blockerId, new Date(clock.now()), userId],
-  );
+  // IGNORE passes over a repeat, and a user who is unknown or has just been deleted.
+  await db.run('INSERT IGNORE INTO blocks (blocker_id, blocked_id, blocked_at) VALUES (?)', [
+    [blockerId, userId, new Date(clock.now())],
+  ]);
   const row = await db.first<BlockRow>(`${SELECT_MY_BLOCKS} AND blocked_id = ?`, [
     blockerId,
     userId,
