@@ -26,6 +26,13 @@ test('the server measures an upload itself', async () => {
   });
 });
 
+test('an upload answers with the session as History has it, owner included', async () => {
+  const ana = await server.signUp();
+  const session = await logSession(ana);
+  expect(await historyOf(ana)).toEqual([session]);
+  expect(session.userId).toBe(ana.id);
+});
+
 test('calories use the weight sent with the session, not the weight now', async () => {
   const ana = await server.signUp('Ana', { weightKg: 50 });
   expect((await logSession(ana, { weightKg: 140 })).calories).toBe(114);

@@ -32,6 +32,7 @@ export const sessionUploadSchema = z.object({
 export const sessionSchema = z
   .object({
     id: z.string(),
+    userId: z.string(),
     type: z.enum(ACTIVITY_TYPES),
     title: z.string().nullable(),
     startedAt: z.iso.datetime(),

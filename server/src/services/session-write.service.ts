@@ -37,6 +37,7 @@ export async function uploadSession(
     const { type, localDate, weightKg = user.weightKg } = upload;
     const session: Session = {
       id,
+      userId,
       type,
       title: upload.title ?? null,
       startedAt: upload.startedAt.toISOString(),

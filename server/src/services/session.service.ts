@@ -7,8 +7,8 @@ import type { Session } from '../schemas/session.schema';
 import type { RevisionRange } from './revision.service';
 
 const SESSION_COLUMNS = `
-  id, type, title, started_at AS startedAt, ended_at AS endedAt, local_date AS localDate,
-  weight_kg AS weightKg, route_id AS routeId, distance_m AS distanceM,
+  id, user_id AS userId, type, title, started_at AS startedAt, ended_at AS endedAt,
+  local_date AS localDate, weight_kg AS weightKg, route_id AS routeId, distance_m AS distanceM,
   moving_seconds AS movingSeconds, elev_gain_m AS elevGainM, calories,
   unranked_reason AS unrankedReason, best_efforts_json AS bestEfforts, thumbnail_json AS thumbnail`;
 
