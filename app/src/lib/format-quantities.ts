@@ -36,18 +36,16 @@ export interface QuantityFormats {
   calories(kilocalories: number): Quantity;
   /** "1:05:00" */
   clock(seconds: number): Quantity;
-  /** "16.9 h", for totals. */
-  hours(seconds: number): Quantity;
   /** "1h 5m" */
   duration(seconds: number): string;
   count(count: number): string;
 }
 
-type Measure = 'distance' | 'pace' | 'speed' | 'height' | 'energy' | 'time';
+type Measure = 'distance' | 'pace' | 'speed' | 'height' | 'energy';
 
 const NO_BREAK_SPACE = '\u00a0';
 const SPEED_PLACEHOLDER = '–.–';
-/** From this many kilometres, miles or hours, a total drops its tenths. */
+/** From this many kilometres or miles, a total drops its tenths. */
 const LARGE_TOTAL = 100;
 
 // These follow the device's locale. They are slow to build, so each is built once.
@@ -78,8 +76,9 @@ export function quantityFormats(t: TFunction<'units'>, units: Units): QuantityFo
     return { value, unit, text: `${value}${NO_BREAK_SPACE}${unit}`, spoken };
   }
 
-  function total(measure: Measure, amount: number): Quantity {
-    return quantity(measure, (amount < LARGE_TOTAL ? upToTenths : whole).format(amount));
+  function roundDistance(distanceM: number): Quantity {
+    const amount = distanceIn(units, distanceM);
+    return quantity('distance', (amount < LARGE_TOTAL ? upToTenths : whole).format(amount));
   }
 
   function unknown(measure: Measure, placeholder: string): Quantity {
@@ -98,8 +97,7 @@ export function quantityFormats(t: TFunction<'units'>, units: Units): QuantityFo
 
   return {
     distance: (distanceM) => quantity('distance', hundredths.format(distanceIn(units, distanceM))),
-    roundDistance: (distanceM) => total('distance', distanceIn(units, distanceM)),
-    hours: (seconds) => total('time', seconds / 3600),
+    roundDistance,
     tempo: (type, speedMps) => (tempoKindOf(type) === 'speed' ? speed(speedMps) : pace(speedMps)),
     // Just below sea level rounds to -0, which Intl would print with its sign.
     climb: (heightM) => quantity('height', whole.format(Math.round(heightIn(units, heightM)) || 0)),

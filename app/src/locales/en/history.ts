@@ -20,7 +20,7 @@ export const history = {
     later: 'Later week',
     chart: 'Distance in each of the last {{weeks}} weeks. The longest was {{longest}}.',
   },
-  total: { title: 'All time', sessions: 'Sessions', distance: 'Distance', time: 'Time' },
+  allTime: 'All time',
   detail: {
     title: 'Session',
     rename: { title: 'Rename session', field: 'Title', hint: 'Leave it empty for no title.' },

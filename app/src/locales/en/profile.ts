@@ -1,6 +1,5 @@
 export const profile = {
   title: 'Profile',
-  allTime: 'All time',
   synced: 'Everything is synced',
   unsynced_one: '{{count}} change waiting to sync',
   unsynced_other: '{{count}} changes waiting to sync',

@@ -1,5 +1,4 @@
 const energy = { symbol: 'kcal', spoken: '{{value}} kilocalories' } as const;
-const time = { symbol: 'h', spoken: '{{value}} hours' } as const;
 
 export const units = {
   metric: {
@@ -8,7 +7,6 @@ export const units = {
     speed: { symbol: 'km/h', spoken: '{{value}} kilometres an hour' },
     height: { symbol: 'm', spoken: '{{value}} metres' },
     energy,
-    time,
   },
   imperial: {
     distance: { symbol: 'mi', spoken: '{{value}} miles' },
@@ -16,7 +14,6 @@ export const units = {
     speed: { symbol: 'mph', spoken: '{{value}} miles an hour' },
     height: { symbol: 'ft', spoken: '{{value}} feet' },
     energy,
-    time,
   },
   unknown: 'not known yet',
   minutes: '{{minutes}} min',
