@@ -16,7 +16,7 @@ import { useTrackLabel } from './map/useTrackLabel';
 import { Text } from './Text';
 import { useToneColor } from './tone';
 
-const PADDING = 32;
+const MAX_PADDING = 32;
 const NO_LINES: LatLng[][] = [];
 
 /** A route drawn to scale on a blank ground, for when there are no map tiles to draw it on. */
@@ -29,7 +29,9 @@ export function TrackSketch(props: TrackMapProps): ReactNode {
   const track = [...lines, ...tail];
   const start = track[0]?.[0];
   const end = track.at(-1)?.at(-1);
-  const viewport = useSteadyViewport({ lines, tail, guide }, size, PADDING);
+  // In a shallow card, the full padding would leave the route a dot.
+  const padding = Math.min(MAX_PADDING, (size?.height ?? 0) / 6);
+  const viewport = useSteadyViewport({ lines, tail, guide }, size, padding);
 
   return (
     <View

@@ -32,18 +32,17 @@ export function RecordScreen({ navigation }: ScreenProps<'Record'>): ReactNode {
   const { lines, tail, lastFix } = recording;
   // Until the first steps make a line, the map shows where the mover stands.
   const isAtStart = lastFix !== null && lines.length === 0 && tail.length === 0;
-  // The map takes whatever height the rest leaves.
+  // On a short phone a workout's step takes the map's place, and the map is a scroll away.
+  const isMapLast = !isTall && recording.workoutId !== null;
   const map = (
     <MapCard
       isLive
       lines={lines}
       guide={guide}
       tail={isAtStart ? [[lastFix]] : tail}
-      className="min-h-20 flex-1"
+      className={isMapLast ? 'h-56' : 'min-h-20 flex-1'}
     />
   );
-  // On a short phone a workout's step takes the map's place, and the map is a scroll away.
-  const isMapLast = !isTall && recording.workoutId !== null;
 
   return (
     <FixedPage footer={<RecordControls isPaused={recording.state === 'paused'} />}>

@@ -8,19 +8,21 @@ import { useFormat } from '@/lib/useFormat';
 import { useIsTallPhone } from '@/lib/useIsTallPhone';
 import type { Recording } from '@/services/recorder/recording';
 
-const TALL_PHONE_SIZES = { first: 96, second: 48, third: 30 };
-const SHORT_PHONE_SIZES = { first: 64, second: 36, third: 24 };
+const FULL_SIZES = { first: 96, second: 48, third: 30 };
+const COMPACT_SIZES = { first: 64, second: 36, third: 24 };
 
 export function LiveFigures({ recording }: { recording: Recording }): ReactNode {
   const { t } = useTranslation('activity');
   const format = useFormat();
   const isTall = useIsTallPhone();
-  const { first, second, third } = isTall ? TALL_PHONE_SIZES : SHORT_PHONE_SIZES;
+  // A workout's step takes its height from the figures, so that the map stays readable.
+  const hasRoom = isTall && recording.workoutId === null;
+  const { first, second, third } = hasRoom ? FULL_SIZES : COMPACT_SIZES;
   const { type, distanceM, unpausedSeconds, speedMps, elevGainM, calories } = recording;
   const tempoKind = tempoKindOf(type);
 
   return (
-    <View className={isTall ? 'gap-4' : 'gap-2'}>
+    <View className={hasRoom ? 'gap-4' : 'gap-2'}>
       <View className="flex-row">
         <Figure size={first} label={t('figure.distance')} quantity={format.distance(distanceM)} />
       </View>

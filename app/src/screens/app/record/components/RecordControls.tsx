@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { LIMITED_TEXT_SCALE, Text } from '@/components/Text';
 import { useAttempt } from '@/lib/useAttempt';
+import { useIsCramped } from '@/lib/useIsCramped';
 import { useAccount } from '@/stores/account.store';
 import { useWayfellow } from '@/stores/wayfellow.store';
 import { useShortFinishCheck } from '../../events/hooks/useShortFinishCheck';
@@ -16,6 +17,7 @@ export function RecordControls({ isPaused }: { isPaused: boolean }): ReactNode {
   const { voice } = useWayfellow().device;
   const { recorder } = useAccount();
   const attempt = useAttempt();
+  const isCramped = useIsCramped();
   const shouldFinish = useShortFinishCheck();
 
   function togglePause(): void {
@@ -36,7 +38,7 @@ export function RecordControls({ isPaused }: { isPaused: boolean }): ReactNode {
         onPress={() => attempt(togglePause)}
         className="min-h-18 flex-1 flex-row items-center justify-center gap-2 rounded-full bg-accent active:opacity-70"
       >
-        <Icon icon={isPaused ? Play : Pause} tone="onFill" isFilled />
+        {!isCramped && <Icon icon={isPaused ? Play : Pause} tone="onFill" isFilled />}
         <Text variant="section" tone="onFill" maxFontSizeMultiplier={LIMITED_TEXT_SCALE}>
           {isPaused ? t('live.resume') : t('live.pause')}
         </Text>
