@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { ACTIVITY_TYPES, GUIDE_LEVELS, type Guide, type GuidedWorkout } from '@wayfellow/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { FilterChip } from '@/components/FilterChip';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionTitle } from '@/components/SectionTitle';
-import { Segments } from '@/components/Segments';
 import { useRecentSessions } from '@/stores/sessions.store';
 import { NoGuide } from './NoGuide';
 import { WorkoutRow } from './WorkoutRow';
@@ -20,7 +21,9 @@ export function WorkoutShelf({ guides }: { guides: Guide[] }): ReactNode {
 
   return (
     <>
-      <Segments label={t('workout.activity')} options={types} value={type} onChange={setType} />
+      <View className="flex-row">
+        <FilterChip label={t('workout.activity')} options={types} value={type} onChange={setType} />
+      </View>
       {workouts.length === 0 && <NoGuide reason="empty" />}
       {GUIDE_LEVELS.map((level) => (
         <Section
