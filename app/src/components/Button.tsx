@@ -6,7 +6,7 @@ import { ActivityIndicator } from 'react-native';
 import { useIsCramped } from '@/lib/useIsCramped';
 import type { Action } from './action';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { CONTROL_TEXT_SCALE, Text } from './Text';
 import { useToneColor } from './tone';
 
 const VARIANTS = {
@@ -16,9 +16,6 @@ const VARIANTS = {
   danger: { fill: 'danger', tone: 'onFill' },
   dangerSoft: { fill: 'danger-soft', tone: 'danger' },
 } as const;
-
-/** A footer's buttons don't scroll, so larger labels would leave a small phone no page. */
-const MAX_LABEL_SCALE = 1.5;
 
 interface ButtonProps extends Action {
   variant?: keyof typeof VARIANTS;
@@ -57,7 +54,7 @@ export function Button({
       <Text
         variant="strong"
         tone={tone}
-        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        maxFontSizeMultiplier={CONTROL_TEXT_SCALE}
         className="shrink text-center"
       >
         {label}

@@ -10,7 +10,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Button } from './Button';
-import { Text } from './Text';
+import { CONTROL_TEXT_SCALE, LIMITED_TEXT_SCALE, Text } from './Text';
 
 interface Question {
   title: string;
@@ -86,8 +86,12 @@ function ConfirmDialog({ question, onAnswer }: ConfirmDialogProps): ReactNode {
         <Dialog.Overlay />
         <Dialog.Content isSwipeable={false} className="gap-2 rounded-4xl">
           <ScrollView style={{ maxHeight: height / 2 }} contentContainerClassName="gap-2 p-1 pb-3">
-            <Dialog.Title className="font-bold text-xl">{title}</Dialog.Title>
-            <Text tone="muted">{message}</Text>
+            <Dialog.Title maxFontSizeMultiplier={LIMITED_TEXT_SCALE} className="font-bold text-xl">
+              {title}
+            </Dialog.Title>
+            <Text tone="muted" maxFontSizeMultiplier={CONTROL_TEXT_SCALE}>
+              {message}
+            </Text>
           </ScrollView>
           <Button label={confirmLabel} variant={variant} onPress={() => onAnswer(true)} />
           <Button label={cancelLabel} variant="secondary" onPress={() => onAnswer(false)} />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { TextInput, type TextInputProps } from 'react-native';
 import { Field } from './Field';
+import { useToneColor } from './tone';
 
 interface FormFieldProps<Typed extends FieldValues, Parsed> extends TextInputProps {
   control: Control<Typed, unknown, Parsed>;
@@ -22,6 +23,7 @@ export function FormField<Typed extends FieldValues, Parsed>({
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
+  const placeholderColor = useToneColor('muted');
   return (
     <Field label={label} hint={hint} error={error?.message}>
       <TextInput
@@ -31,6 +33,7 @@ export function FormField<Typed extends FieldValues, Parsed>({
         value={value}
         onChangeText={onChange}
         onBlur={onBlur}
+        placeholderTextColor={placeholderColor}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
         className={clsx(
           'rounded-2xl border-2 bg-default px-3.5 font-normal text-[16px] text-foreground outline-0',

@@ -89,14 +89,14 @@ function OpenSheet({
           >
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
               <View className="gap-4 px-5" style={{ paddingBottom: insets.bottom + 20 }}>
-                <View className="flex-row items-center gap-3">
-                  <View className="flex-1 gap-0.5">
-                    <Text variant="section" role="heading">
+                <View className="gap-1">
+                  <View className="flex-row items-center gap-3">
+                    <Text variant="section" role="heading" className="flex-1">
                       {title}
                     </Text>
-                    {description !== undefined && <Text variant="detail">{description}</Text>}
+                    <IconButton icon={X} label={t('close')} onPress={onClose} />
                   </View>
-                  <IconButton icon={X} label={t('close')} onPress={onClose} />
+                  {description !== undefined && <Text variant="detail">{description}</Text>}
                 </View>
                 {children}
               </View>

@@ -27,6 +27,8 @@ const TONE_CLASSES: Record<Tone, string> = {
 
 /** Type that is large already, or that sits in a bar, grows less with the phone's text size. */
 export const LIMITED_TEXT_SCALE = 1.3;
+/** For buttons and dialogs, which at any larger size would leave a small phone no page. */
+export const CONTROL_TEXT_SCALE = 1.5;
 
 type Variant = keyof typeof VARIANT_CLASSES;
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import type { Action } from './action';
-import { Text } from './Text';
+import { CONTROL_TEXT_SCALE, Text } from './Text';
 import type { Tone } from './tone';
 
 interface TextButtonProps extends Action {
@@ -16,7 +16,7 @@ export function TextButton({ label, onPress, tone = 'accent' }: TextButtonProps)
       onPress={() => onPress()}
       className="-my-2 min-h-11 min-w-11 justify-center active:opacity-60"
     >
-      <Text variant="strong" tone={tone}>
+      <Text variant="strong" tone={tone} maxFontSizeMultiplier={CONTROL_TEXT_SCALE}>
         {label}
       </Text>
     </Pressable>

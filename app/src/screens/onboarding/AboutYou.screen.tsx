@@ -8,7 +8,7 @@ import { Field } from '@/components/Field';
 import { FormField } from '@/components/FormField';
 import { Notice } from '@/components/Notice';
 import { Segments } from '@/components/Segments';
-import { Text } from '@/components/Text';
+import { LIMITED_TEXT_SCALE, Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
 import { useSubmit } from '@/components/useSubmit';
 import { FormPage } from '@/layouts/FormPage';
@@ -40,7 +40,12 @@ export function AboutYouScreen(): ReactNode {
   return (
     <>
       <TopSlab>
-        <Text variant="section" role="heading" className="flex-1 pl-1">
+        <Text
+          variant="section"
+          role="heading"
+          maxFontSizeMultiplier={LIMITED_TEXT_SCALE}
+          className="flex-1 pl-1"
+        >
           {t('about.title')}
         </Text>
         <TextButton label={t('profile:signOut.action')} onPress={signOut} />

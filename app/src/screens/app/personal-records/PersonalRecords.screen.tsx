@@ -1,4 +1,5 @@
 import { ACTIVITY_TYPES, EFFORT_NAMES } from '@wayfellow/core';
+import { clsx } from 'clsx';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { SectionTitle } from '@/components/SectionTitle';
 import { Segments } from '@/components/Segments';
 import { Text } from '@/components/Text';
 import { ScrollPage } from '@/layouts/ScrollPage';
+import { useIsCramped } from '@/lib/useIsCramped';
 import type { ScreenProps } from '@/navigation/screens';
 import { usePersonalRecords } from '@/stores/habits.store';
 import { FastestRow } from './components/FastestRow';
@@ -21,6 +23,7 @@ export function PersonalRecordsScreen({
   const { t } = useTranslation(['habits', 'activity']);
   const { type } = route.params;
   const records = usePersonalRecords(type);
+  const isCramped = useIsCramped();
 
   return (
     <ScrollPage>
@@ -32,7 +35,7 @@ export function PersonalRecordsScreen({
       />
       {records.longest ? (
         <View className="gap-3">
-          <View className="flex-row gap-3">
+          <View className={clsx('gap-3', !isCramped && 'flex-row')}>
             <RecordTile name="longest" best={records.longest} />
             <RecordTile name="climb" best={records.climb} />
           </View>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { useAttempt } from '@/lib/useAttempt';
+import { useIsCramped } from '@/lib/useIsCramped';
 import type { UserBadge } from '@/services/habits/badges.service';
 import { useAccount } from '@/stores/account.store';
 import { useUncelebratedBadges } from '@/stores/habits.store';
@@ -24,6 +26,7 @@ export function BadgeCelebration(): ReactNode {
   const attempt = useAttempt();
   const fresh = useUncelebratedBadges();
   const recordingState = useRecordingState();
+  const isCramped = useIsCramped();
   if (fresh.length === 0 || recordingState !== null) return null;
 
   const dismiss = (): Promise<void> => attempt(() => badges.markCelebrated(fresh));
@@ -41,7 +44,10 @@ export function BadgeCelebration(): ReactNode {
             key={badge.code}
             role="button"
             onPress={openBadges}
-            className="flex-row items-center gap-3 p-1 active:opacity-70"
+            className={clsx(
+              'gap-3 active:opacity-70',
+              isCramped ? 'items-start p-2' : 'flex-row items-center p-1',
+            )}
           >
             <SparklingBadge badge={badge} delayMs={index * STAGGER_MS} />
             <Announcement badge={badge} />
@@ -57,7 +63,7 @@ function Announcement({ badge }: { badge: UserBadge }): ReactNode {
   const { t } = useTranslation('habits');
   const { rule } = useBadgeWords(badge);
   return (
-    <View className="flex-1">
+    <View className="shrink">
       <Text variant="label" tone="accent">
         {t('badges.fresh')}
       </Text>

@@ -10,6 +10,7 @@ import { IconDisc } from '@/components/IconDisc';
 import { Text } from '@/components/Text';
 import type { PersonalRecord } from '@/database/personal-records.table';
 import { useFormat } from '@/lib/useFormat';
+import { useIsCramped } from '@/lib/useIsCramped';
 import { useRecordValue } from '../hooks/useRecordValue';
 
 const ICONS = { longest: Route, climb: Mountain };
@@ -24,9 +25,10 @@ export function RecordTile({ name, best }: RecordTileProps): ReactNode {
   const navigation = useNavigation();
   const format = useFormat();
   const valueOf = useRecordValue();
+  const isCramped = useIsCramped();
 
   return (
-    <View className="flex-1">
+    <View className={isCramped ? undefined : 'flex-1'}>
       <Card
         className="items-center gap-2 px-3"
         onPress={best && (() => navigation.navigate('SessionDetail', { id: best.sessionId }))}

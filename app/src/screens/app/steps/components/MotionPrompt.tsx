@@ -7,6 +7,7 @@ import { IconDisc } from '@/components/IconDisc';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { useAttempt } from '@/lib/useAttempt';
+import { useIsCramped } from '@/lib/useIsCramped';
 import type { PedometerStatus } from '@/services/habits/pedometer.service';
 import { useAccount } from '@/stores/account.store';
 
@@ -15,6 +16,7 @@ export function MotionPrompt({ status }: { status: PedometerStatus }): ReactNode
   const { t } = useTranslation(['habits', 'common']);
   const { pedometer } = useAccount().habits;
   const attempt = useAttempt();
+  const isCramped = useIsCramped();
   const enable = (): Promise<void> => attempt(pedometer.enable);
 
   switch (status) {
@@ -26,7 +28,7 @@ export function MotionPrompt({ status }: { status: PedometerStatus }): ReactNode
       return (
         <View className="gap-3">
           <View className="flex-row items-center gap-3">
-            <IconDisc icon={Footprints} size={48} />
+            {!isCramped && <IconDisc icon={Footprints} size={48} />}
             <View className="flex-1">
               <Text variant="cardTitle">{t('motion.title')}</Text>
               <Text variant="detail">{t(`motion.${status}`)}</Text>
