@@ -7,6 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
+import { FilterChip } from '@/components/FilterChip';
 import { LeaderboardRow } from '@/components/LeaderboardRow';
 import { Notice } from '@/components/Notice';
 import { OfflineNotice } from '@/components/OfflineNotice';
@@ -15,7 +16,6 @@ import { PagedList } from '@/components/PagedList';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/lib/useFormat';
 import { useLeaderboard } from '@/stores/groups.store';
-import { FilterChip } from './FilterChip';
 
 const WEEKS = ['this', 'last'] as const;
 const TYPES = ['all', ...ACTIVITY_TYPES] as const;
