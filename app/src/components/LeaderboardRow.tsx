@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { useIsCramped } from '@/lib/useIsCramped';
 import { Avatar } from './Avatar';
 import { LIMITED_TEXT_SCALE, Text } from './Text';
 
@@ -30,7 +31,14 @@ export function LeaderboardRow({
 }: LeaderboardRowProps): ReactNode {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
+  const isCramped = useIsCramped();
   const isOnPodium = rank !== null && rank <= PODIUM_PLACES;
+  const result = (
+    <Text variant="strong" maxFontSizeMultiplier={LIMITED_TEXT_SCALE} className="tabular-nums">
+      {value}
+    </Text>
+  );
+
   return (
     <View
       className={clsx(
@@ -52,11 +60,10 @@ export function LeaderboardRow({
           <Text numberOfLines={2} className="font-medium">
             {isMe ? t('nameOfMine', { name }) : name}
           </Text>
+          {isCramped && result}
           {detail !== undefined && <Text variant="detail">{detail}</Text>}
         </View>
-        <Text variant="strong" maxFontSizeMultiplier={LIMITED_TEXT_SCALE} className="tabular-nums">
-          {value}
-        </Text>
+        {!isCramped && result}
       </View>
       {trailing}
     </View>

@@ -44,7 +44,7 @@ export function Overview({ columns }: OverviewProps): ReactNode {
             <Text
               variant="label"
               maxFontSizeMultiplier={LIMITED_TEXT_SCALE}
-              className="text-center"
+              className="-mx-1 text-center tracking-normal"
             >
               {label}
             </Text>

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import type { ChoiceProps } from './choice';
 import { LIMITED_TEXT_SCALE, Text } from './Text';
@@ -11,9 +11,17 @@ export function Segments<Value extends string>({
   value,
   onChange,
 }: ChoiceProps<Value>): ReactNode {
+  const scroller = useRef<ScrollView>(null);
+  const isLastSelected = options.at(-1)?.value === value;
+
+  useEffect(() => {
+    if (isLastSelected) scroller.current?.scrollToEnd();
+  }, [isLastSelected]);
+
   return (
     <View role="tablist" aria-label={label} className="overflow-hidden rounded-full bg-default">
       <ScrollView
+        ref={scroller}
         horizontal
         alwaysBounceHorizontal={false}
         showsHorizontalScrollIndicator={false}
