@@ -6,7 +6,7 @@ import type { ChoiceProps } from './choice';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Sheet } from './Sheet';
-import { Text } from './Text';
+import { LIMITED_TEXT_SCALE, Text } from './Text';
 
 /** Shows the chosen option, and opens a sheet of the others. */
 export function FilterChip<Value extends string>({
@@ -31,7 +31,9 @@ export function FilterChip<Value extends string>({
         onPress={() => setIsOpen(true)}
         className="min-h-11 flex-row items-center gap-1.5 rounded-full border border-border pr-3 pl-4 active:opacity-60"
       >
-        <Text className="font-semibold text-sm">{chosen}</Text>
+        <Text maxFontSizeMultiplier={LIMITED_TEXT_SCALE} className="font-semibold text-sm">
+          {chosen}
+        </Text>
         <Icon icon={ChevronDown} size={16} tone="muted" />
       </Pressable>
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={label}>

@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { describeFailure } from '@/lib/describe-failure';
 import { useIsOnline } from '@/stores/device.store';
 import { EmptyState } from './EmptyState';
@@ -29,13 +30,16 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>): Reac
     );
   }
   if (query.error === null || query.isFetching) return <LoadingState />;
+  // Large text can push Retry off a page that has no scrolling of its own.
   return (
-    <EmptyState
-      icon={CircleAlert}
-      tone="danger"
-      title={t('failure.title')}
-      message={describeFailure(query.error)}
-      action={{ label: t('retry'), onPress: query.refetch }}
-    />
+    <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow">
+      <EmptyState
+        icon={CircleAlert}
+        tone="danger"
+        title={t('failure.title')}
+        message={describeFailure(query.error)}
+        action={{ label: t('retry'), onPress: query.refetch }}
+      />
+    </ScrollView>
   );
 }
