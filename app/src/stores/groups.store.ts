@@ -10,7 +10,7 @@ import type {
   NearbyGroup,
 } from '@wayfellow/server/schemas/group.schema';
 import { parseResponse } from 'hono/client';
-import { BY_CURSOR } from '@/services/api/paging';
+import { BY_CURSOR, findListed } from '@/services/api/paging';
 import { groupKeys } from '@/services/groups/query-keys';
 import { useAccount } from './account.store';
 
@@ -45,11 +45,7 @@ export function useGroup(id: string): UseQueryResult<Group | null> {
   return useQuery({
     queryKey: groupKeys.detail(id),
     queryFn: () => groups.find(id),
-    initialData: () =>
-      queryClient
-        .getQueriesData<InfiniteData<Page<Group>>>({ queryKey: groupKeys.lists })
-        .flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? [])
-        .find((group) => group.id === id),
+    initialData: () => findListed<Group>(queryClient, { queryKey: groupKeys.lists }, id),
   });
 }
 

@@ -1,5 +1,4 @@
 export const challenges = {
-  compete: { title: 'Compete', challenges: 'Challenges', events: 'Events' },
   kind: { distance: 'Distance', consistency: 'Weekly', personalBest: 'Best time' },
   title: {
     distance: '{{verb}} {{distance}}',
@@ -58,7 +57,7 @@ export const challenges = {
   list: {
     start: 'Start a challenge',
     active: 'Active challenges',
-    seeEnded: 'Ended',
+    seeEnded: 'See ended',
     none: 'No active challenges',
     noneOfMine: 'Pick one above. Your groups’ challenges show here too.',
     noneForAdmin: 'Set a target and a deadline, and every member takes part.',
@@ -66,8 +65,13 @@ export const challenges = {
   },
   ended: {
     title: 'Ended challenges',
-    none: 'None has ended yet',
+    none: 'No ended challenges',
     noneMessage: 'A challenge moves here at its deadline, or when it is cancelled.',
+  },
+  gone: {
+    title: 'This challenge isn’t available',
+    message: 'You’re no longer in its group, or the group has been deleted.',
+    action: 'Back to Compete',
   },
   detail: {
     title: 'Challenge',
@@ -91,7 +95,6 @@ export const challenges = {
     finished: '{{completed}} of {{all}} finished',
     completed: 'Done {{day}}',
     percent: '{{percent}}%',
-    unnamed: 'New member',
     more: 'Show more members',
   },
   cancel: {

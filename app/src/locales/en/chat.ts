@@ -11,7 +11,7 @@ export const chat = {
   routeDeleted: 'This route was deleted',
   routeOf: 'Route · {{distance}}',
   status: {
-    offline: 'Offline. Messages will send when you’re back.',
+    offline: 'Offline. Messages will send later.',
     reconnecting: 'Reconnecting…',
     sending: 'Sending…',
     waiting: 'Waiting to send',

@@ -14,10 +14,9 @@ export const events = {
     finished: 'Ended: {{end}}',
     cancelled: 'Was to start: {{start}}',
   },
-  entrantCount_one: '{{amount}} entrant',
-  entrantCount_other: '{{amount}} entrants',
+  entrantCount_one: '{{count, number}}\u00a0entrant',
+  entrantCount_other: '{{count, number}}\u00a0entrants',
   noResult: 'No result',
-  unnamed: 'Unnamed mover',
   tag: {
     registered: 'Registered',
     registrationClosed: 'Registration closed',
@@ -40,9 +39,14 @@ export const events = {
       finished: { title: 'No finished events', message: 'Results stay here once an event ends.' },
       organised: {
         title: 'No events of yours yet',
-        message: 'Create one from Events. It stays a draft until you open registration.',
+        message: 'A new event stays a draft until you open registration.',
       },
     },
+  },
+  gone: {
+    title: 'This event isn’t available',
+    message: 'It has been deleted, or isn’t published yet.',
+    action: 'Back to Compete',
   },
   detail: {
     title: 'Event',
@@ -118,8 +122,8 @@ export const events = {
     provisional: 'Provisional',
     final: 'Final',
     finalAt: 'Results become final: {{when}}',
-    finishers_one: '{{amount}} finisher',
-    finishers_other: '{{amount}} finishers',
+    finishers_one: '{{count, number}} finisher',
+    finishers_other: '{{count, number}} finishers',
     nobodyYet: 'Nobody has finished yet. Times appear here as sessions sync.',
     nobody: 'Nobody finished this event.',
   },
@@ -142,6 +146,7 @@ export const events = {
     liveEnd: 'Live window ends',
     create: 'Create draft',
     save: 'Save changes',
+    saved: 'Event saved',
     about: {
       open: 'Entrants stay registered, and are notified if the activity, distance or window changes.',
       live: 'The event is live, so only its name and end can change.',
@@ -204,8 +209,12 @@ export const events = {
   entrants: {
     title: 'Entrants',
     search: 'Find by name',
-    none: 'Nobody has registered yet',
-    noMatch: 'No entrant has that name',
+    none: { title: 'Nobody has registered yet', message: 'People appear here as they register.' },
+    noMatch: {
+      title: 'No entrant has that name',
+      message: 'Check the spelling, or type less of it.',
+    },
+    offline: 'The list may be out of date, and changes need a connection.',
     registered: 'Registered: {{day}}',
     disqualified: 'Disqualified: {{reason}}',
   },

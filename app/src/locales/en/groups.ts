@@ -29,7 +29,7 @@ export const groups = {
     },
     denied: {
       title: 'Nearby needs your location',
-      message: 'Allow location for Wayfellow in Settings. An invite works without it.',
+      message: 'Allow it in Settings, or join a group with an invite.',
     },
     switchedOff: {
       title: 'Location is switched off',
@@ -57,7 +57,7 @@ export const groups = {
   },
   home: {
     label: 'Home point',
-    hint: 'Tap the map where you usually meet. It is saved only to about a kilometre.',
+    hint: 'Where you usually meet. It is saved only to about a kilometre.',
     missing: 'The group needs a home point.',
     noMap: 'Start from your location, or type the coordinates.',
     locate: 'Use my location',
@@ -126,7 +126,6 @@ export const groups = {
     done: 'Group deleted',
   },
   member: {
-    unnamed: 'New member',
     offline: 'The list may be out of date, and changes need a connection.',
     promote: {
       action: 'Make admin',

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Target from 'lucide-react-native/icons/target';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ACTIVITY_ICONS } from '@/components/activity-icons';
@@ -8,6 +9,7 @@ import { QueryView } from '@/components/QueryView';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Text } from '@/components/Text';
+import { GonePage } from '@/layouts/GonePage';
 import { ScrollPage } from '@/layouts/ScrollPage';
 import { useFormat } from '@/lib/useFormat';
 import { useNow } from '@/lib/useNow';
@@ -23,13 +25,23 @@ import { WeekByWeekCard } from './components/WeekByWeekCard';
 import { standingIn } from './standing';
 
 export function ChallengeDetailScreen({ route }: ScreenProps<'ChallengeDetail'>): ReactNode {
+  const { t } = useTranslation('challenges');
   const query = useChallenge(route.params.id);
+
   // Once I am out of its group, the copy on the phone is no longer mine to see.
-  const data = isApiFailure(query.error, 'refused') ? undefined : query.data;
+  if (isApiFailure(query.error, 'refused')) {
+    return (
+      <GonePage
+        icon={Target}
+        title={t('gone.title')}
+        message={t('gone.message')}
+        backLabel={t('gone.action')}
+        backTo="Compete"
+      />
+    );
+  }
   return (
-    <QueryView query={{ ...query, data }}>
-      {(challenge) => <ChallengePage challenge={challenge} />}
-    </QueryView>
+    <QueryView query={query}>{(challenge) => <ChallengePage challenge={challenge} />}</QueryView>
   );
 }
 

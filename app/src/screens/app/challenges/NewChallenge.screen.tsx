@@ -1,16 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { ACTIVITY_TYPES, CHALLENGE_KINDS, type ChallengeKind } from '@wayfellow/core';
+import {
+  ACTIVITY_TYPES,
+  CHALLENGE_KINDS,
+  type ChallengeDraft,
+  type ChallengeKind,
+} from '@wayfellow/core';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
 import { Notice } from '@/components/Notice';
 import { OfflineNotice } from '@/components/OfflineNotice';
 import { Segments } from '@/components/Segments';
 import { SelectField } from '@/components/SelectField';
-import { useSubmit } from '@/components/useSubmit';
-import { FormPage } from '@/layouts/FormPage';
+import { SubmitPage } from '@/layouts/SubmitPage';
 import { useNow } from '@/lib/useNow';
 import type { ScreenProps } from '@/navigation/screens';
 import { useUser } from '@/stores/account.store';
@@ -36,10 +39,11 @@ export function NewChallengeScreen({ navigation, route }: ScreenProps<'NewChalle
     control,
     name: 'activityType',
   }).field;
-  const { submit, isSubmitting, failure } = useSubmit(form, async (draft) => {
+
+  async function create(draft: ChallengeDraft): Promise<void> {
     const { id } = await setChallenge.mutateAsync(draft);
-    navigation.replace('ChallengeDetail', { id });
-  });
+    if (navigation.isFocused()) navigation.replace('ChallengeDetail', { id });
+  }
 
   function changeKind(chosen: ChallengeKind): void {
     if (chosen === kind) return;
@@ -48,15 +52,8 @@ export function NewChallengeScreen({ navigation, route }: ScreenProps<'NewChalle
     setKind(chosen);
   }
 
-  const footer = (
-    <>
-      {failure !== undefined && <Notice tone="danger" message={failure} />}
-      <Button label={t(`form.submit.${scope}`)} size="lg" isBusy={isSubmitting} onPress={submit} />
-    </>
-  );
-
   return (
-    <FormPage footer={footer}>
+    <SubmitPage form={form} submitLabel={t(`form.submit.${scope}`)} onSubmit={create}>
       <OfflineNotice message={t('form.offline')} />
       <SelectField
         label={t('form.kind')}
@@ -75,6 +72,6 @@ export function NewChallengeScreen({ navigation, route }: ScreenProps<'NewChalle
       </Field>
       <TargetFields key={kind} control={control} />
       {scope === 'group' && <Notice message={t('form.forGroup')} />}
-    </FormPage>
+    </SubmitPage>
   );
 }

@@ -9,6 +9,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
 import { ScrollPage } from '@/layouts/ScrollPage';
+import { nameOf } from '@/lib/name-of';
 import type { Block } from '@/services/blocks.service';
 import { useBlocking, useBlocks } from '@/stores/blocks.store';
 
@@ -43,7 +44,7 @@ export function BlockedUsersScreen(): ReactNode {
 function BlockedRow({ block: { userId, displayName } }: { block: Block }): ReactNode {
   const { t } = useTranslation('moderation');
   const { unblock } = useBlocking();
-  const name = displayName ?? t('unnamed');
+  const name = nameOf({ displayName });
   return (
     <Row
       leading={<Avatar name={displayName} size={40} />}

@@ -8,6 +8,7 @@ import { z } from 'zod';
 import { FormField } from '@/components/FormField';
 import { FormSheet } from '@/components/FormSheet';
 import { useToasts } from '@/components/useToasts';
+import { nameOf } from '@/lib/name-of';
 import { useAccount } from '@/stores/account.store';
 
 const reasonFormSchema = z.object({ reason: disqualificationReasonSchema });
@@ -23,7 +24,7 @@ export function DisqualifySheet({ eventId, entrant, onClose }: DisqualifySheetPr
   const { events } = useAccount();
   const toast = useToasts();
   const form = useForm({ resolver: zodResolver(reasonFormSchema), defaultValues: { reason: '' } });
-  const name = entrant.displayName ?? t('unnamed');
+  const name = nameOf(entrant);
 
   return (
     <FormSheet

@@ -3,6 +3,7 @@ import type { EventView } from '@wayfellow/server/schemas/event.schema';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryView } from '@/components/QueryView';
+import { useToasts } from '@/components/useToasts';
 import type { ScreenProps } from '@/navigation/screens';
 import { useAccount, useUser } from '@/stores/account.store';
 import { useEvent, useEventState } from '@/stores/events.store';
@@ -19,6 +20,7 @@ function EditForm({ event }: { event: EventView }): ReactNode {
   const navigation = useNavigation();
   const { events } = useAccount();
   const { units } = useUser();
+  const toast = useToasts();
   const state = useEventState(event);
   return (
     <EventForm
@@ -27,7 +29,8 @@ function EditForm({ event }: { event: EventView }): ReactNode {
       submitLabel={t('form.save')}
       onSubmit={async (typed) => {
         await events.edit(event.id, changesTo(event, typed, units));
-        navigation.goBack();
+        toast.success(t('form.saved'));
+        if (navigation.isFocused()) navigation.goBack();
       }}
     />
   );

@@ -7,9 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { FormField } from '@/components/FormField';
+import { OfflineNotice } from '@/components/OfflineNotice';
 import { PagedList } from '@/components/PagedList';
 import { FixedPage } from '@/layouts/FixedPage';
 import type { ScreenProps } from '@/navigation/screens';
+import { useIsOnline } from '@/stores/device.store';
 import { useEntrants, useEvent } from '@/stores/events.store';
 import { EntrantRow } from './components/EntrantRow';
 import { DisqualifySheet } from './Disqualify.sheet';
@@ -22,6 +24,8 @@ export function EntrantsScreen({ route }: ScreenProps<'Entrants'>): ReactNode {
   const state = useEvent(id).data?.state;
   const query = useEntrants(id, name);
   const [accused, setAccused] = useState<Entrant | null>(null);
+  const isOnline = useIsOnline();
+  const whyEmpty = name === '' ? 'none' : 'noMatch';
 
   return (
     <FixedPage>
@@ -47,7 +51,14 @@ export function EntrantsScreen({ route }: ScreenProps<'Entrants'>): ReactNode {
             onDisqualify={() => setAccused(entrant)}
           />
         )}
-        empty={<EmptyState icon={Users} title={t(name ? 'entrants.noMatch' : 'entrants.none')} />}
+        header={isOnline ? undefined : <OfflineNotice message={t('entrants.offline')} />}
+        empty={
+          <EmptyState
+            icon={Users}
+            title={t(`entrants.${whyEmpty}.title`)}
+            message={t(`entrants.${whyEmpty}.message`)}
+          />
+        }
       />
       {accused && (
         <DisqualifySheet eventId={id} entrant={accused} onClose={() => setAccused(null)} />

@@ -7,6 +7,8 @@ import { OfflineNotice } from '@/components/OfflineNotice';
 import { PagedList } from '@/components/PagedList';
 import { SectionTitle } from '@/components/SectionTitle';
 import { FixedPage } from '@/layouts/FixedPage';
+import { nameOf } from '@/lib/name-of';
+import { useIsCramped } from '@/lib/useIsCramped';
 import type { ScreenProps } from '@/navigation/screens';
 import { useEvent, useEventBoard } from '@/stores/events.store';
 import { BoardStatus } from './components/BoardStatus';
@@ -16,6 +18,7 @@ import { DisqualifySheet } from './Disqualify.sheet';
 export function EventBoardScreen({ route }: ScreenProps<'EventBoard'>): ReactNode {
   const { t } = useTranslation('events');
   const { id } = route.params;
+  const isCramped = useIsCramped();
   const event = useEvent(id).data;
   const query = useEventBoard(id);
   const board = query.data?.pages[0];
@@ -34,7 +37,7 @@ export function EventBoardScreen({ route }: ScreenProps<'EventBoard'>): ReactNod
       <IconButton
         icon={Ban}
         tone="muted"
-        label={t('disqualify.title', { name: finisher.displayName ?? t('unnamed') })}
+        label={t('disqualify.title', { name: nameOf(finisher) })}
         onPress={() => setAccused(finisher)}
       />
     );
@@ -42,7 +45,7 @@ export function EventBoardScreen({ route }: ScreenProps<'EventBoard'>): ReactNod
   }
 
   return (
-    <FixedPage footer={board?.me && <FinisherRow finisher={board.me} />}>
+    <FixedPage footer={!isCramped && board?.me && <FinisherRow finisher={board.me} />}>
       <PagedList
         query={query}
         keyOf={({ userId, resultSeconds }) => `${resultSeconds}_${userId}`}

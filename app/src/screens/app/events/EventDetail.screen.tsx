@@ -1,14 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { EventDetail } from '@wayfellow/server/schemas/event.schema';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineNotice } from '@/components/OfflineNotice';
 import { QueryView } from '@/components/QueryView';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
+import { GonePage } from '@/layouts/GonePage';
 import { ScrollPage } from '@/layouts/ScrollPage';
 import type { ScreenProps } from '@/navigation/screens';
+import { isApiFailure } from '@/services/api/api-error';
 import { useEvent, useEventState } from '@/stores/events.store';
 import { useRecordingState } from '@/stores/recorder.store';
 import { AwaitingSyncNotice } from './components/AwaitingSyncNotice';
@@ -23,7 +26,21 @@ import { StepButton } from './components/StepButton';
 import { WithdrawButton } from './components/WithdrawButton';
 
 export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactNode {
+  const { t } = useTranslation('events');
   const query = useEvent(route.params.id);
+
+  if (isApiFailure(query.error, 'refused')) {
+    return (
+      <GonePage
+        icon={Flag}
+        title={t('gone.title')}
+        message={t('gone.message')}
+        backLabel={t('gone.action')}
+        backTo="Compete"
+      />
+    );
+  }
+
   return <QueryView query={query}>{(event) => <EventPage event={event} />}</QueryView>;
 }
 

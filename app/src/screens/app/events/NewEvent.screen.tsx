@@ -18,7 +18,7 @@ export function NewEventScreen({ navigation }: ScreenProps<'NewEvent'>): ReactNo
       submitLabel={t('form.create')}
       onSubmit={async (typed) => {
         const id = await events.create(fieldsOf(typed, units));
-        navigation.replace('EventDetail', { id });
+        if (navigation.isFocused()) navigation.replace('EventDetail', { id });
       }}
     />
   );

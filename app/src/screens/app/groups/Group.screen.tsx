@@ -1,9 +1,8 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '@/components/EmptyState';
 import { QueryView } from '@/components/QueryView';
-import { ScrollPage } from '@/layouts/ScrollPage';
+import { GonePage } from '@/layouts/GonePage';
 import type { ScreenProps } from '@/navigation/screens';
 import { useAccount } from '@/stores/account.store';
 import { useGroup } from '@/stores/groups.store';
@@ -21,18 +20,13 @@ export function GroupScreen({ navigation, route }: ScreenProps<'Group'>): ReactN
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   const gone = (
-    <ScrollPage>
-      <EmptyState
-        icon={Lock}
-        tone="muted"
-        title={t('gone.title')}
-        message={t('gone.message')}
-        action={{
-          label: t('gone.action'),
-          onPress: () => navigation.popTo('Tabs', { screen: 'Groups' }),
-        }}
-      />
-    </ScrollPage>
+    <GonePage
+      icon={Lock}
+      title={t('gone.title')}
+      message={t('gone.message')}
+      backLabel={t('gone.action')}
+      backTo="Groups"
+    />
   );
 
   return (

@@ -5,6 +5,7 @@ import { ACTIVITY_ICONS } from '@/components/activity-icons';
 import { IconDisc } from '@/components/IconDisc';
 import { Text } from '@/components/Text';
 import type { TintTone } from '@/components/tone';
+import { useIsCramped } from '@/lib/useIsCramped';
 import type { Challenge } from '@/stores/challenges.store';
 import { useChallengeText } from '../hooks/useChallengeText';
 
@@ -16,9 +17,12 @@ interface ChallengeNameProps {
 export function ChallengeName({ challenge, tone }: ChallengeNameProps): ReactNode {
   const { t } = useTranslation('challenges');
   const text = useChallengeText();
+  const isCramped = useIsCramped();
   return (
     <View className="flex-row items-center gap-3">
-      <IconDisc icon={ACTIVITY_ICONS[challenge.activityType]} size={44} tone={tone} />
+      {!isCramped && (
+        <IconDisc icon={ACTIVITY_ICONS[challenge.activityType]} size={44} tone={tone} />
+      )}
       <View className="flex-1">
         <Text variant="cardTitle" className="leading-6">
           {text.title(challenge)}

@@ -10,6 +10,7 @@ import { QueryView } from '@/components/QueryView';
 import { SectionTitle } from '@/components/SectionTitle';
 import { ProgressArc } from '@/components/ProgressArc';
 import { Text } from '@/components/Text';
+import { nameOf } from '@/lib/name-of';
 import { useAttempt } from '@/lib/useAttempt';
 import { useFormat } from '@/lib/useFormat';
 import { useAccount } from '@/stores/account.store';
@@ -72,7 +73,7 @@ function MemberRow({
   const format = useFormat();
   const text = useChallengeText();
   const account = useAccount();
-  const { userId, displayName, rank, value, share, completedAt } = member;
+  const { userId, rank, value, share, completedAt } = member;
   const detail = completedAt
     ? t('members.completed', { day: format.shortDate(localDateOf(Date.parse(completedAt))) })
     : t('members.percent', { percent: Math.min(Math.round(share * 100), 99) });
@@ -80,7 +81,7 @@ function MemberRow({
   return (
     <LeaderboardRow
       rank={share > 0 ? rank : null}
-      name={displayName ?? t('members.unnamed')}
+      name={nameOf(member)}
       detail={detail}
       value={text.figure(challenge, value).text}
       isMe={userId === account.id}

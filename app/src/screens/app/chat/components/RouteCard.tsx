@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,6 +6,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { TrackThumbnail } from '@/components/TrackThumbnail';
+import { useIsCramped } from '@/lib/useIsCramped';
 import type { Attachment } from '@/services/chat/unsent';
 import { useSavedRoute } from '@/stores/routes.store';
 
@@ -17,9 +19,10 @@ interface RouteCardProps {
 }
 
 export function RouteCard({ name, detail, thumbnail }: RouteCardProps): ReactNode {
+  const isCramped = useIsCramped();
   return (
-    <View className={`${CARD_CLASSES} pr-3`}>
-      <TrackThumbnail polylines={thumbnail} size={76} />
+    <View className={clsx(CARD_CLASSES, isCramped ? 'px-3' : 'pr-3')}>
+      {!isCramped && <TrackThumbnail polylines={thumbnail} size={76} />}
       <View className="shrink py-2">
         <Text variant="strong" numberOfLines={2}>
           {name}
@@ -43,7 +46,7 @@ export function AttachmentCard({ routeId, wholeRoute }: Attachment): ReactNode {
 export function DeletedRouteCard(): ReactNode {
   const { t } = useTranslation('chat');
   return (
-    <View className={`${CARD_CLASSES} p-3`}>
+    <View className={clsx(CARD_CLASSES, 'p-3')}>
       <Icon icon={RouteOff} tone="muted" />
       <Text variant="detail" className="shrink">
         {t('routeDeleted')}

@@ -17,9 +17,7 @@ export function BoardStatus({ board }: { board: EventBoard }): ReactNode {
     <>
       <View className="gap-1 px-1">
         <View className="flex-row flex-wrap items-center justify-between gap-2">
-          <Text variant="strong">
-            {t('board.finishers', { count: finisherCount, amount: format.count(finisherCount) })}
-          </Text>
+          <Text variant="strong">{t('board.finishers', { count: finisherCount })}</Text>
           {provisional ? (
             <Tag tone="warning" icon={Hourglass} label={t('board.provisional')} />
           ) : (

@@ -9,8 +9,10 @@ import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { useToasts } from '@/components/useToasts';
+import { nameOf } from '@/lib/name-of';
 import { useAttempt } from '@/lib/useAttempt';
 import { useFormat } from '@/lib/useFormat';
+import { useIsCramped } from '@/lib/useIsCramped';
 import { useAccount } from '@/stores/account.store';
 
 interface EntrantRowProps {
@@ -33,8 +35,9 @@ export function EntrantRow({
   const confirm = useConfirm();
   const format = useFormat();
   const toast = useToasts();
+  const isCramped = useIsCramped();
   const { userId, registeredAt, resultSeconds, disqualifiedReason: reason } = entrant;
-  const name = entrant.displayName ?? t('unnamed');
+  const name = nameOf(entrant);
 
   function standing(): string {
     if (!hasResults) return t('entrants.registered', { day: format.day(Date.parse(registeredAt)) });
@@ -75,7 +78,7 @@ export function EntrantRow({
   return (
     <RowGroup>
       <Row
-        leading={<Avatar name={name} size={36} />}
+        leading={!isCramped && <Avatar name={name} size={36} />}
         title={name}
         detail={standing()}
         trailing={hasResults && ruling}

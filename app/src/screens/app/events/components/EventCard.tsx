@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { useIsCramped } from '@/lib/useIsCramped';
 import { useEventState } from '@/stores/events.store';
 import { useEventText } from '../hooks/useEventText';
 import { DateLeaf } from './DateLeaf';
@@ -16,6 +17,7 @@ export function EventCard({ event }: { event: EventView }): ReactNode {
   const navigation = useNavigation();
   const state = useEventState(event);
   const text = useEventText(event);
+  const isCramped = useIsCramped();
 
   // Register lies beside the tappable part, since a screen reader can't reach a button in a button.
   return (
@@ -26,14 +28,14 @@ export function EventCard({ event }: { event: EventView }): ReactNode {
         className="-m-4 gap-3 p-4 active:opacity-70"
       >
         <View className="flex-row items-center gap-3">
-          <DateLeaf instant={event.liveStart} />
+          {!isCramped && <DateLeaf instant={event.liveStart} />}
           <View className="flex-1">
             <Text variant="cardTitle" className="leading-6">
               {event.name}
             </Text>
             <Text variant="detail">{`${text.kind} · ${text.entrants}`}</Text>
           </View>
-          <Icon icon={ChevronRight} tone="muted" />
+          {!isCramped && <Icon icon={ChevronRight} tone="muted" />}
         </View>
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <Text variant="detail">{text.when(state)}</Text>

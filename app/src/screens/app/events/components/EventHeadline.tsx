@@ -7,6 +7,7 @@ import { Card } from '@/components/Card';
 import { Overview } from '@/components/Overview';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/lib/useFormat';
+import { useIsCramped } from '@/lib/useIsCramped';
 import { useEventText } from '../hooks/useEventText';
 import { DateLeaf } from './DateLeaf';
 import { EventTags } from './EventTags';
@@ -21,10 +22,11 @@ export function EventHeadline({
   const { t } = useTranslation(['events', 'activity']);
   const format = useFormat();
   const text = useEventText(event);
+  const isCramped = useIsCramped();
   return (
     <Card>
       <View className="flex-row items-center gap-3">
-        <DateLeaf instant={event.liveStart} />
+        {!isCramped && <DateLeaf instant={event.liveStart} />}
         <View className="flex-1">
           <Text variant="section" role="heading">
             {event.name}

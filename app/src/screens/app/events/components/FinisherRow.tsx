@@ -1,7 +1,7 @@
 import type { Finisher } from '@wayfellow/server/schemas/event.schema';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LeaderboardRow } from '@/components/LeaderboardRow';
+import { nameOf } from '@/lib/name-of';
 import { useFormat } from '@/lib/useFormat';
 import { useAccount } from '@/stores/account.store';
 
@@ -11,13 +11,12 @@ interface FinisherRowProps {
 }
 
 export function FinisherRow({ finisher, trailing }: FinisherRowProps): ReactNode {
-  const { t } = useTranslation('events');
   const { id: myId } = useAccount();
   const format = useFormat();
   return (
     <LeaderboardRow
       rank={finisher.rank}
-      name={finisher.displayName ?? t('unnamed')}
+      name={nameOf(finisher)}
       value={format.clock(finisher.resultSeconds).text}
       isMe={finisher.userId === myId}
       trailing={trailing}

@@ -8,6 +8,7 @@ import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionTitle } from '@/components/SectionTitle';
 import { useFormat } from '@/lib/useFormat';
+import { useIsCramped } from '@/lib/useIsCramped';
 import { useEventText } from '../hooks/useEventText';
 
 const SHOWN_AT_FIRST = 3;
@@ -18,6 +19,7 @@ export function MyAttempts({ event }: { event: EventDetail }): ReactNode {
   const navigation = useNavigation();
   const format = useFormat();
   const text = useEventText(event);
+  const isCramped = useIsCramped();
   const [limit, setLimit] = useState(SHOWN_AT_FIRST);
   const { attempts, registration } = event;
   if (attempts.length === 0) return null;
@@ -46,10 +48,12 @@ export function MyAttempts({ event }: { event: EventDetail }): ReactNode {
           <Row
             key={attempt.sessionId}
             leading={
-              <IconDisc
-                icon={ACTIVITY_ICONS[attempt.type]}
-                tone={attempt.missReason ? 'muted' : 'success'}
-              />
+              !isCramped && (
+                <IconDisc
+                  icon={ACTIVITY_ICONS[attempt.type]}
+                  tone={attempt.missReason ? 'muted' : 'success'}
+                />
+              )
             }
             title={`${format.distance(attempt.distanceM).text} · ${format.day(Date.parse(attempt.startedAt))}`}
             detail={verdictOn(attempt)}

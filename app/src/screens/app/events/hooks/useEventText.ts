@@ -27,7 +27,7 @@ export function useEventText(event: EventView): EventText {
 
   return {
     kind,
-    entrants: t('entrantCount', { count: entrantCount, amount: format.count(entrantCount) }),
+    entrants: t('entrantCount', { count: entrantCount }),
     when: (state) =>
       t(`when.${state}`, {
         start: format.dayAndTime(Date.parse(liveStart)),

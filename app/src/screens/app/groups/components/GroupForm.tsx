@@ -1,18 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { groupFieldsSchema, type GroupFields } from '@wayfellow/core';
 import { useEffect, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { useConfirmDiscard } from '@/components/Confirm';
 import { Field } from '@/components/Field';
 import { FormField } from '@/components/FormField';
-import { Notice } from '@/components/Notice';
 import { OfflineNotice } from '@/components/OfflineNotice';
 import { Segments } from '@/components/Segments';
-import { useSubmit } from '@/components/useSubmit';
-import { FormPage } from '@/layouts/FormPage';
+import { SubmitPage } from '@/layouts/SubmitPage';
 import { groupFormSchema, type GroupFormValues } from '../group-form.schema';
 import { useWhereabouts } from '../hooks/useWhereabouts';
 import { HomePointField } from './HomePointField';
@@ -28,8 +23,6 @@ interface GroupFormProps {
 
 export function GroupForm({ saved, submitLabel, onSubmit }: GroupFormProps): ReactNode {
   const { t } = useTranslation('groups');
-  const navigation = useNavigation();
-  const confirmDiscard = useConfirmDiscard();
   const here = useWhereabouts().data?.point;
   const form = useForm<GroupFormValues, unknown, GroupFields>({
     resolver: zodResolver(groupFormSchema),
@@ -43,27 +36,15 @@ export function GroupForm({ saved, submitLabel, onSubmit }: GroupFormProps): Rea
   const { control } = form;
   const visibility = useController({ control, name: 'visibility' }).field;
   const home = useController({ control, name: 'home' });
-  const { submit, isSubmitting, failure } = useSubmit(form, onSubmit);
   // The map can't take focus as a text field does, so its own error may be out of sight.
-  const problem = home.fieldState.invalid ? t('home.missing') : failure;
+  const problem = home.fieldState.invalid ? t('home.missing') : undefined;
 
   useEffect(() => {
     if (here && !form.getValues('home')) form.resetField('home', { defaultValue: here });
   }, [form, here]);
 
-  usePreventRemove(form.formState.isDirty && !isSubmitting, async ({ data }) => {
-    if (await confirmDiscard()) navigation.dispatch(data.action);
-  });
-
   return (
-    <FormPage
-      footer={
-        <>
-          {problem !== undefined && <Notice tone="danger" message={problem} />}
-          <Button label={submitLabel} size="lg" isBusy={isSubmitting} onPress={submit} />
-        </>
-      }
-    >
+    <SubmitPage form={form} submitLabel={submitLabel} problem={problem} onSubmit={onSubmit}>
       <OfflineNotice message={t('form.offline')} />
       <FormField control={control} name="name" label={t('form.name')} autoCapitalize="words" />
       <FormField
@@ -86,6 +67,6 @@ export function GroupForm({ saved, submitLabel, onSubmit }: GroupFormProps): Rea
         error={home.fieldState.error?.message}
         onChange={home.field.onChange}
       />
-    </FormPage>
+    </SubmitPage>
   );
 }

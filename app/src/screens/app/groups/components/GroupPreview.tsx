@@ -15,9 +15,16 @@ import { RowGroup } from '@/components/RowGroup';
 import { Text } from '@/components/Text';
 import { useToasts } from '@/components/useToasts';
 import { ScrollPage } from '@/layouts/ScrollPage';
+import { useIsCramped } from '@/lib/useIsCramped';
 import { ReportGroupButton } from '../../chat/components/ReportGroupButton';
 import { GroupEmblem } from './GroupEmblem';
 import { GroupTags } from './GroupTags';
+
+const PERKS = [
+  { name: 'chat', icon: MessageCircle },
+  { name: 'leaderboard', icon: Trophy },
+  { name: 'challenges', icon: Target },
+] as const;
 
 interface GroupPreviewProps {
   group: Group;
@@ -81,12 +88,17 @@ export function GroupPreview({ group, kicker, onJoin }: GroupPreviewProps): Reac
 
 function WhatMembersGet(): ReactNode {
   const { t } = useTranslation('groups');
+  const isCramped = useIsCramped();
   return (
     <>
       <RowGroup>
-        <Row leading={<IconDisc icon={MessageCircle} size={36} />} title={t('preview.chat')} />
-        <Row leading={<IconDisc icon={Trophy} size={36} />} title={t('preview.leaderboard')} />
-        <Row leading={<IconDisc icon={Target} size={36} />} title={t('preview.challenges')} />
+        {PERKS.map(({ name, icon }) => (
+          <Row
+            key={name}
+            leading={!isCramped && <IconDisc icon={icon} size={36} />}
+            title={t(`preview.${name}`)}
+          />
+        ))}
       </RowGroup>
       <Text variant="detail" className="px-4 text-center">
         {t('preview.privacy')}

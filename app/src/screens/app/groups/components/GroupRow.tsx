@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
+import { useIsCramped } from '@/lib/useIsCramped';
 import { GroupEmblem } from './GroupEmblem';
 
 interface GroupRowProps {
@@ -16,10 +17,11 @@ interface GroupRowProps {
 export function GroupRow({ group, fact, trailing }: GroupRowProps): ReactNode {
   const { t } = useTranslation('groups');
   const navigation = useNavigation();
+  const isCramped = useIsCramped();
   return (
     <RowGroup>
       <Row
-        leading={<GroupEmblem group={group} />}
+        leading={!isCramped && <GroupEmblem group={group} />}
         title={group.name}
         detail={`${fact} · ${t('memberCount', { count: group.memberCount })}`}
         trailing={trailing}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Segments } from '@/components/Segments';
+import { LIMITED_TEXT_SCALE } from '@/components/Text';
 import { FixedPage } from '@/layouts/FixedPage';
 import { GroupChallengesTab } from '../../challenges/components/GroupChallengesTab';
 import { ChatTab } from '../../chat/components/ChatTab';
@@ -24,7 +25,9 @@ interface GroupTabsProps {
 /** A group as its members see it. */
 export function GroupTabs({ group, tab, onTabChange }: GroupTabsProps): ReactNode {
   const { t } = useTranslation('groups');
-  const names = useWindowDimensions().width < MIN_WIDTH_FOR_FULL_NAMES ? 'shortTabs' : 'tabs';
+  const { width, fontScale } = useWindowDimensions();
+  const labelScale = Math.min(fontScale, LIMITED_TEXT_SCALE);
+  const names = width / labelScale < MIN_WIDTH_FOR_FULL_NAMES ? 'shortTabs' : 'tabs';
   return (
     <FixedPage>
       <GroupMenu group={group} onChooseAdmin={() => onTabChange('members')} />

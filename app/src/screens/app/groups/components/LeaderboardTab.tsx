@@ -14,6 +14,7 @@ import { OfflineNotice } from '@/components/OfflineNotice';
 import { Overview } from '@/components/Overview';
 import { PagedList } from '@/components/PagedList';
 import { Text } from '@/components/Text';
+import { nameOf } from '@/lib/name-of';
 import { useFormat } from '@/lib/useFormat';
 import { useLeaderboard } from '@/stores/groups.store';
 
@@ -59,7 +60,7 @@ export function LeaderboardTab({ groupId }: { groupId: string }): ReactNode {
         renderItem={(standing) => (
           <LeaderboardRow
             rank={earnedRank(standing)}
-            name={standing.displayName ?? t('member.unnamed')}
+            name={nameOf(standing)}
             value={format.distance(standing.distanceM).text}
             isMe={standing.userId === board?.me.userId}
           />

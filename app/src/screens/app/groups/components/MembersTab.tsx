@@ -16,7 +16,9 @@ import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
+import { nameOf } from '@/lib/name-of';
 import { useFormat } from '@/lib/useFormat';
+import { useIsCramped } from '@/lib/useIsCramped';
 import { useAccount } from '@/stores/account.store';
 import { useMembers } from '@/stores/groups.store';
 import { useIsLastAdmin } from '../hooks/useIsLastAdmin';
@@ -93,19 +95,19 @@ interface MemberRowProps {
 function MemberRow({ member, isMe, onPress }: MemberRowProps): ReactNode {
   const { t } = useTranslation(['groups', 'common']);
   const format = useFormat();
-  const name = member.displayName ?? t('member.unnamed');
+  const isCramped = useIsCramped();
+  const name = nameOf(member);
+  const isAdmin = member.role === 'admin';
+  const menuIcon = onPress && <Icon icon={Ellipsis} tone="muted" />;
+
   return (
     <RowGroup>
       <Row
-        leading={<Avatar name={member.displayName} size={40} />}
+        leading={!isCramped && <Avatar name={member.displayName} size={40} />}
         title={isMe ? t('common:nameOfMine', { name }) : name}
+        value={isAdmin && isCramped ? t('admin') : undefined}
         detail={t('since', { month: format.month(localDateOf(Date.parse(member.joinedAt))) })}
-        trailing={
-          <>
-            {member.role === 'admin' && <Tag label={t('admin')} tone="accent" />}
-            {onPress && <Icon icon={Ellipsis} tone="muted" />}
-          </>
-        }
+        trailing={isAdmin && !isCramped ? <Tag label={t('admin')} tone="accent" /> : menuIcon}
         onPress={onPress}
       />
     </RowGroup>

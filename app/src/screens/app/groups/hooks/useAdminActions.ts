@@ -5,6 +5,7 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@/components/Confirm';
 import { useToasts } from '@/components/useToasts';
+import { nameOf } from '@/lib/name-of';
 import { useAttempt } from '@/lib/useAttempt';
 import { useAccount } from '@/stores/account.store';
 import type { MenuAction } from '../menu-action';
@@ -20,7 +21,7 @@ export function useAdminActions(group: Group, member: Member): MenuAction[] {
   const attempt = useAttempt();
   const confirm = useConfirm();
   const toast = useToasts();
-  const name = member.displayName ?? t('member.unnamed');
+  const name = nameOf(member);
 
   function allowedChanges(): Change[] {
     if (group.myRole !== 'admin') return [];

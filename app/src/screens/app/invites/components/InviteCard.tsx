@@ -34,7 +34,12 @@ export function InviteCard({ invite, groupName }: InviteCardProps): ReactNode {
         <QRCode value={invite.url} size={168} />
       </View>
       <View className="gap-0.5">
-        <Text variant="title" selectable className="text-center tracking-widest">
+        <Text
+          variant="title"
+          selectable
+          allowFontScaling={false}
+          className="text-center tracking-widest"
+        >
           {inviteCodeText(invite.code)}
         </Text>
         <Text variant="detail" selectable className="text-center">
