@@ -107,10 +107,17 @@ describe('drafts', () => {
 });
 
 describe('registration', () => {
+  test('answers with the registration', async () => {
+    const [event, ana] = await Promise.all([openEvent(server), server.signUp()]);
+    const { body } = await ana.put(`${event.path}/registration`);
+    expect(body).toMatchObject({ eventId: event.id, userId: ana.id, registeredAt: nowText() });
+  });
+
   test('registering twice makes one entrant', async () => {
     const event = await openEvent(server);
     const ana = await event.enter();
-    const { body } = await ana.put(`${event.path}/registration`);
+    await ana.put(`${event.path}/registration`);
+    const { body } = await ana.get(event.path);
     expect(body).toMatchObject({ entrantCount: 1, registration: { registeredAt: nowText() } });
   });
 

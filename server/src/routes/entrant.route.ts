@@ -17,7 +17,7 @@ export const entrantRoutes = createRouter()
       method: 'put',
       path: '/events/{id}/registration',
       request: { params: idParams },
-      responses: replies('The event, with my registration', eventDetailSchema),
+      responses: replies('My registration', entrantSchema),
     }),
     async (c) => c.json(await registerForEvent(c.var.backend, c.var.user, c.req.valid('param').id)),
   )

@@ -84,7 +84,7 @@ export const entrantQuery = z.object({
 });
 
 export const entrantSchema = registrationSchema
-  .extend({ userId: z.string(), displayName: z.string().nullable() })
+  .extend({ eventId: z.string(), userId: z.string(), displayName: z.string().nullable() })
   .openapi('Entrant');
 
 export const disqualificationSchema = z.object({ reason: disqualificationReasonSchema });

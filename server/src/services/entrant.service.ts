@@ -8,7 +8,7 @@ import { asManager } from './event-manage.service';
 import { getManagedEvent, requireStarted } from './event.service';
 
 const ENTRANTS = `
-  SELECT user_id AS userId, display_name AS displayName, registered_at AS registeredAt,
+  SELECT event_id AS eventId, user_id AS userId, display_name AS displayName, registered_at AS registeredAt,
     result_seconds AS resultSeconds, result_distance_m AS resultDistanceM,
     disqualified_reason AS disqualifiedReason
   FROM registrations STRAIGHT_JOIN users ON users.id = user_id`;
@@ -31,6 +31,12 @@ export async function findEntrant(
     userId,
   ]);
   return row && toEntrant(row);
+}
+
+export async function getEntrant(sql: Sql, eventId: string, userId: string): Promise<Entrant> {
+  const entrant = await findEntrant(sql, eventId, userId);
+  if (!entrant) throw notFound('entrant');
+  return entrant;
 }
 
 /** In the order that they registered. */
@@ -67,7 +73,5 @@ export async function setDisqualification(
       [reason, eventId, entrantId],
     );
   });
-  const entrant = await findEntrant(backend.db, eventId, entrantId);
-  if (!entrant) throw notFound('entrant');
-  return entrant;
+  return getEntrant(backend.db, eventId, entrantId);
 }

@@ -1,8 +1,8 @@
 import type { Backend } from '../backend';
 import { Refusal } from '../lib/refusal';
-import type { EventDetail } from '../schemas/event.schema';
+import type { Entrant, EventDetail } from '../schemas/event.schema';
 import type { User } from '../schemas/user.schema';
-import { findEntrant } from './entrant.service';
+import { findEntrant, getEntrant } from './entrant.service';
 import { tellEventWatchers } from './event-news.service';
 import { viewEvent } from './event-view.service';
 import { holdEvent, refuseIfOver, requireVisible } from './event.service';
@@ -14,7 +14,7 @@ export async function registerForEvent(
   backend: Backend,
   user: User,
   eventId: string,
-): Promise<EventDetail> {
+): Promise<Entrant> {
   requireVerified(user);
   await backend.db.transaction(async (tx) => {
     await lockUser(tx, user.id);
@@ -33,7 +33,7 @@ export async function registerForEvent(
     tx.afterCommit(() => backend.realtime.follow(user.id, `event:${eventId}`));
     tx.afterCommit(() => tellEventWatchers(backend, eventId));
   });
-  return viewEvent(backend, user, eventId);
+  return getEntrant(backend.db, eventId, user.id);
 }
 
 /** Takes the entrant's result along. */

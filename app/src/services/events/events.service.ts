@@ -61,7 +61,10 @@ export function createEvents(base: AccountBase, socket: LiveSocket): Events {
     entered,
     watch,
 
-    register: (id) => show(parseResponse(eventApi.registration.$put({ param: { id } }))),
+    async register(id) {
+      await parseResponse(eventApi.registration.$put({ param: { id } }));
+      await show(parseResponse(eventApi.$get({ param: { id } })));
+    },
     withdraw: (id) => show(parseResponse(eventApi.registration.$delete({ param: { id } }))),
 
     async create(json) {
