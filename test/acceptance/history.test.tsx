@@ -21,7 +21,7 @@ describe('history', () => {
 
     await press('Rides');
 
-    expect(await screen.findByLabelText('Distance, 2 kilometres')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Distance: 2 kilometres')).toBeOnTheScreen();
   });
 
   test('an imperial user’s splits are miles', async () => {

@@ -11,7 +11,8 @@ const VALUE_FONT_SIZE = 20;
 const DIGIT_WIDTH = 0.68;
 
 interface OverviewProps {
-  columns: { icon?: LucideIcon; value: string; label: string }[];
+  /** A screen reader says `spoken`, where there is one, in place of the value. */
+  columns: { icon?: LucideIcon; value: string; spoken?: string; label: string }[];
 }
 
 export function Overview({ columns }: OverviewProps): ReactNode {
@@ -24,11 +25,11 @@ export function Overview({ columns }: OverviewProps): ReactNode {
 
   return (
     <View onLayout={onLayout} className="-mx-2 flex-row">
-      {columns.map(({ icon, value, label }, index) => (
+      {columns.map(({ icon, value, spoken = value, label }, index) => (
         <View
           key={label}
           accessible
-          aria-label={`${label}: ${value}`}
+          aria-label={`${label}: ${spoken}`}
           className={clsx('flex-1 items-center gap-2 px-1', index > 0 && 'border-l border-border')}
         >
           {icon && <IconDisc icon={icon} size={36} />}

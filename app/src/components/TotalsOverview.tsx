@@ -13,13 +13,15 @@ interface TotalsOverviewProps {
 export function TotalsOverview({ totals }: TotalsOverviewProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const distance = format.roundDistance(totals.distanceM);
   return (
     <Overview
       columns={[
         {
           icon: Route,
           label: t('totals.distance'),
-          value: format.roundDistance(totals.distanceM).text,
+          value: distance.text,
+          spoken: distance.spoken,
         },
         { icon: Activity, label: t('totals.sessions'), value: format.count(totals.count) },
         { icon: Timer, label: t('totals.time'), value: format.duration(totals.movingSeconds) },
