@@ -32,6 +32,18 @@ describe('a group', () => {
     await waitFor(() => expect(screen.root).toHaveTextContent(/Ben\s*3\.00\skm/));
   });
 
+  test('that was renamed while the app was closed is listed by its new name', async () => {
+    const { ana, ben, path } = await groupOfTwo(server);
+    await openGroupAs(ben, 'Members');
+    phone.kill();
+    await ana.patch(path, { name: 'Dusk Patrol' });
+
+    await relaunch();
+    await press('Groups');
+
+    expect(await screen.findByText('Dusk Patrol')).toBeOnTheScreen();
+  });
+
   test('can be created with location denied', async () => {
     const me = await launchSignedIn({ locationAccess: 'denied' });
     await press('Groups');

@@ -11,6 +11,7 @@ export function createQueryClient(database: AccountDatabase, lifetime: Lifetime)
   const { persisterFn } = createQueryPersister({
     storage: queryCacheStorage(database),
     maxAge: Infinity,
+    deserialize: (saved) => JSON.parse(saved, reviveCursors),
   });
   const queryClient = new QueryClient({
     defaultOptions: {
@@ -27,6 +28,12 @@ export function createQueryClient(database: AccountDatabase, lifetime: Lifetime)
   });
   lifetime.onEnd(() => queryClient.clear());
   return queryClient;
+}
+
+/** A first page has no cursor. JSON saves that as null, which a refetch would send as "null". */
+function reviveCursors(key: string, value: unknown): unknown {
+  if (key !== 'pageParams' || !Array.isArray(value)) return value;
+  return value.map((cursor: unknown) => cursor ?? undefined);
 }
 
 /** Makes the queries on screen refetch when the app comes to the front or back online. */
