@@ -64,6 +64,7 @@ describe('managing', () => {
     const { body } = await event.organiser.get(`${event.path}/entrants?name=%20INES`);
     expect(body.items).toEqual([
       {
+        eventId: event.id,
         userId: ines.id,
         displayName: 'Inês Carvalho',
         registeredAt: nowText(),
