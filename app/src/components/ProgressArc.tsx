@@ -5,7 +5,7 @@ import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-na
 import Svg, { Circle, G } from 'react-native-svg';
 import { useToneColor, type Tone } from './tone';
 
-const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+const FillingCircle = Animated.createAnimatedComponent(Circle);
 
 // In degrees. A circle is drawn clockwise from three o'clock.
 const SHAPES = {
@@ -62,7 +62,7 @@ export function ProgressArc({
           >
             <Circle {...arc} stroke={trackColor} />
             {fraction > 0 && (
-              <AnimatedCircle {...arc} stroke={fillColor} animatedProps={fillProps} />
+              <FillingCircle {...arc} stroke={fillColor} animatedProps={fillProps} />
             )}
           </G>
         </Svg>
