@@ -95,7 +95,7 @@ test('the date input hands over one value, with both the day and the time', () =
     DateTimePickerAndroid.open.mockImplementation(({ mode, onValueChange }) =>
       onValueChange({}, mode === 'date' ? day : dayAndTime),
     );
-    fireEvent.press(screen.getByText('Starts'));
+    fireEvent.press(screen.getByRole('button', { name: /^Starts/ }));
   }
 
   expect(onChange.mock.calls).toEqual([[dayAndTime]]);
