@@ -56,6 +56,7 @@ describe('a launch', () => {
         },
       }),
     );
+    await mover.sync();
 
     expect(mover.recording.distanceM).toBe(300);
   });
