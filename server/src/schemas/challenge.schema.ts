@@ -5,7 +5,7 @@ import {
   CHALLENGE_SCOPES,
   CHALLENGE_STATES,
 } from '@wayfellow/core';
-import { instantCursorSchema } from './common.schema';
+import { instantCursorSchema, pageOf } from './common.schema';
 
 const progressSchema = z
   .object({
@@ -51,9 +51,7 @@ const participantSchema = z
   })
   .openapi('ChallengeParticipant');
 
-export const challengeBoardSchema = z.object({
-  items: z.array(participantSchema),
-  next: z.string().nullable(),
+export const challengeBoardSchema = pageOf(participantSchema).extend({
   me: participantSchema.nullable(),
   participantCount: z.int(),
   completedCount: z.int(),

@@ -1,5 +1,5 @@
 import { z } from '@hono/zod-openapi';
-import type { InstantCursor, Page } from '../lib/page';
+import type { InstantCursor } from '../lib/page';
 
 const BAD_CURSOR = 'Pass the cursor exactly as the last page gave it.';
 
@@ -38,7 +38,9 @@ export const numberAndIdCursorSchema = z
   .transform((text) => text.split('_'))
   .pipe(z.tuple([numberCursorSchema, idSchema], BAD_CURSOR));
 
-export function pageOf<Item>(item: z.ZodType<Item>): z.ZodType<Page<Item>> {
+export function pageOf<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; next: z.ZodNullable<z.ZodString> }> {
   return z.object({ items: z.array(item), next: z.string().nullable() });
 }
 

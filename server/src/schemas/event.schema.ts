@@ -14,6 +14,7 @@ import {
   instantCursorSchema,
   instantSchema,
   numberAndIdCursorSchema,
+  pageOf,
 } from './common.schema';
 
 export const eventDraftSchema = z.object({
@@ -105,9 +106,7 @@ const finisherSchema = z
   })
   .openapi('Finisher');
 
-export const eventBoardSchema = z.object({
-  items: z.array(finisherSchema),
-  next: z.string().nullable(),
+export const eventBoardSchema = pageOf(finisherSchema).extend({
   me: finisherSchema.nullable().describe('My row, whichever page it is on'),
   finisherCount: z.int(),
   state: z.enum(EVENT_STATES),

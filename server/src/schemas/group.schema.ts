@@ -6,7 +6,7 @@ import {
   latitudeSchema,
   longitudeSchema,
 } from '@wayfellow/core';
-import { numberAndIdCursorSchema, numberCursorSchema } from './common.schema';
+import { numberAndIdCursorSchema, numberCursorSchema, pageOf } from './common.schema';
 
 const groupShape = {
   id: z.string(),
@@ -65,9 +65,7 @@ const leaderboardRowSchema = z
   })
   .openapi('LeaderboardRow');
 
-export const leaderboardSchema = z.object({
-  items: z.array(leaderboardRowSchema),
-  next: z.string().nullable(),
+export const leaderboardSchema = pageOf(leaderboardRowSchema).extend({
   week: z.iso.date().describe("The week's Monday"),
   totalDistanceM: z.number(),
   me: leaderboardRowSchema,
